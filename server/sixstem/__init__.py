@@ -1,0 +1,1 @@
+"""Stem separation, chord and tempo analysis server of the Sixstem app."""

@@ -1,0 +1,1 @@
+"""Chord, key, beat, waveform and spectrogram analysis."""

@@ -1,0 +1,1 @@
+"""Audio probing, decoding and WAV output."""

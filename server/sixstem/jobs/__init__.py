@@ -1,0 +1,1 @@
+"""Job routes, persistence and background tasks."""

@@ -1,0 +1,1 @@
+"""Six-stem source separation."""
