@@ -1,0 +1,23 @@
+"""Classification of the exceptions that end a job."""
+
+import errno
+
+from sixstem.audio.errors import CorruptFileError, DurationExceededError, UnsupportedFormatError
+from sixstem.jobs.schemas import JobErrorCode
+from sixstem.weights import ModelUnavailableError
+
+
+def get_job_error_code(error: Exception) -> JobErrorCode:
+    match error:
+        case UnsupportedFormatError():
+            return JobErrorCode.UNSUPPORTED_FORMAT
+        case CorruptFileError():
+            return JobErrorCode.CORRUPT_FILE
+        case DurationExceededError():
+            return JobErrorCode.DURATION_EXCEEDED
+        case ModelUnavailableError():
+            return JobErrorCode.MODEL_UNAVAILABLE
+        case OSError(errno=errno.ENOSPC | errno.EDQUOT):
+            return JobErrorCode.SERVER_STORAGE_FULL
+        case _:
+            return JobErrorCode.PROCESSING_FAILED
