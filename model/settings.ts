@@ -1,0 +1,25 @@
+export type ChordInstrument = 'guitar' | 'piano';
+export type ExportFormat = 'wav' | 'mp3_320' | 'mp3_192';
+export type Appearance = 'dark' | 'light' | 'system';
+
+export interface Settings {
+  /** Random UUID that owns this installation's jobs; assigned on first start. */
+  deviceId: string;
+  defaultInstrument: ChordInstrument;
+  defaultFormat: ExportFormat;
+  diagnosticsOn: boolean;
+  appearance: Appearance;
+  leftHandedOn: boolean;
+  /** null selects the build's default address. */
+  serverUrl: string | null;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  deviceId: '',
+  defaultInstrument: 'guitar',
+  defaultFormat: 'wav',
+  diagnosticsOn: false,
+  appearance: 'dark',
+  leftHandedOn: false,
+  serverUrl: null,
+};
