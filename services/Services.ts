@@ -1,0 +1,32 @@
+import type { Storage } from 'redux-persist';
+import type { AudioPlayer } from './AudioPlayer';
+import type { FilePicker } from './FilePicker';
+import type { FileStore } from './FileStore';
+import type { Monitor } from './Monitor';
+
+export interface BuildInfo {
+  appVersion: string;
+  platform: string;
+  isDebug: boolean;
+  /** null when the build names no server. */
+  defaultServerUrl: string | null;
+}
+
+/** Everything that the app needs from the device and the network. */
+export interface Services {
+  buildInfo: BuildInfo;
+  stateStorage: Storage;
+  /** Songs and their stems. */
+  documentFiles: FileStore;
+  /** Files that can be rendered again, which the system may delete. */
+  cacheFiles: FileStore;
+  filePicker: FilePicker;
+  onlineMonitor: Monitor<boolean>;
+  foregroundMonitor: Monitor<boolean>;
+  AudioPlayer: AudioPlayer;
+  /** Returns a version 4 UUID from a secure random source. */
+  createUuid(): string;
+  getFreeBytes(): Promise<number>;
+  hideSplashScreen(): void;
+  setScreenAwake(isAwake: boolean): void;
+}

@@ -1,0 +1,40 @@
+import 'react-native-get-random-values';
+import {
+  CachesDirectoryPath,
+  DocumentDirectoryPath,
+} from '@dr.pogodin/react-native-fs';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
+import BootSplash from 'react-native-bootsplash';
+import { getFreeDiskStorage } from 'react-native-device-info';
+import { Video } from 'react-native-video';
+import { v4 as createUuid } from 'uuid';
+import type { AudioPlayer } from '../AudioPlayer';
+import type { Services } from '../Services';
+import { getBuildInfo } from './buildInfo';
+import { createPhoneFilePicker } from './filePicker';
+import { createPhoneFileStore } from './fileStore';
+import { createForegroundMonitor, createOnlineMonitor } from './monitors';
+
+export function createPhoneServices(): Services {
+  const documentFiles = createPhoneFileStore(DocumentDirectoryPath);
+  const cacheFiles = createPhoneFileStore(CachesDirectoryPath);
+  return {
+    buildInfo: getBuildInfo(),
+    stateStorage: createAsyncStorage('sixstem'),
+    documentFiles,
+    cacheFiles,
+    filePicker: createPhoneFilePicker(documentFiles),
+    onlineMonitor: createOnlineMonitor(),
+    foregroundMonitor: createForegroundMonitor(),
+    AudioPlayer: Video as AudioPlayer,
+    createUuid: () => createUuid(),
+    getFreeBytes: () => getFreeDiskStorage('important'),
+    hideSplashScreen: () => BootSplash.hide({ fade: true }),
+    setScreenAwake: isAwake =>
+      isAwake ? activateKeepAwake() : deactivateKeepAwake(),
+  };
+}

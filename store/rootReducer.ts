@@ -1,0 +1,20 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { mixesSlice } from './mixesSlice';
+import { settingsSlice } from './settingsSlice';
+import { songFilesApi } from './songFilesApi';
+import { songsSlice } from './songs/songsSlice';
+
+export const rootReducer = combineSlices(
+  songsSlice,
+  mixesSlice,
+  settingsSlice,
+  songFilesApi,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+export const PERSISTED_SLICES: (keyof RootState)[] = [
+  'songs',
+  'mixes',
+  'settings',
+];
