@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { createMonitor } from '../../services/Monitor';
+import type { BuildInfo, Services } from '../../services/Services';
+import { createFakeAudioPlayers } from './audioPlayers';
+import { createFakeFilePicker } from './filePicker';
+import { createFakeFileStore } from './fileStore';
+
+function createFakeStateStorage() {
+  const items = new Map<string, string>();
+  return {
+    getItem: async (key: string) => items.get(key) ?? null,
+    setItem: async (key: string, value: string) => items.set(key, value),
+    removeItem: async (key: string) => items.delete(key),
+  };
+}
+
+export function createFakeServices() {
+  const documentFiles = createFakeFileStore();
+  const cacheFiles = createFakeFileStore();
+  const audioPlayers = createFakeAudioPlayers();
+  const device = {
+    freeBytes: 20e9,
+    isScreenAwake: false,
+    isSplashScreenVisible: true,
+  };
+  const buildInfo: BuildInfo = {
+    appVersion: '1.0.0',
+    platform: 'ios',
+    isDebug: false,
+    defaultServerUrl: 'https://stems.example.org',
+  };
+  const services = {
+    buildInfo,
+    stateStorage: createFakeStateStorage(),
+    documentFiles,
+    cacheFiles,
+    filePicker: createFakeFilePicker(documentFiles),
+    onlineMonitor: createMonitor<boolean>(true),
+    foregroundMonitor: createMonitor<boolean>(true),
+    AudioPlayer: audioPlayers.Player,
+    createUuid: () => randomUUID(),
+    getFreeBytes: async () => device.freeBytes,
+    hideSplashScreen() {
+      device.isSplashScreenVisible = false;
+    },
+    setScreenAwake(isAwake: boolean) {
+      device.isScreenAwake = isAwake;
+    },
+  } satisfies Services;
+  return { ...services, audioPlayers, device };
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
