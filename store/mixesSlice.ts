@@ -1,7 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { constrainLoop, type LoopRange } from '../model/loop';
 import { DEFAULT_MIX, type MixState } from '../model/mix';
+import type { AppThunk } from './hooks';
 import type { RootState } from './rootReducer';
-import { songRemoved } from './songs/songsSlice';
+import { selectSong, songRemoved } from './songs/songsSlice';
 
 const initialState: Record<string, MixState> = {};
 
@@ -31,4 +33,16 @@ export const { mixChanged } = mixesSlice.actions;
 
 export function selectMix(state: RootState, songId: string): MixState {
   return state.mixes[songId] ?? DEFAULT_MIX;
+}
+
+/** Sets the song's loop to range, constrained to a valid loop, and switches it on. */
+export function startLoop(songId: string, range: LoopRange): AppThunk {
+  return (dispatch, getState) => {
+    const song = selectSong(getState(), songId);
+    if (song) {
+      const { startMs, endMs } = constrainLoop(range, song.durationMs);
+      const changes = { loopOn: true, loopStartMs: startMs, loopEndMs: endMs };
+      dispatch(mixChanged({ songId, changes }));
+    }
+  };
 }
