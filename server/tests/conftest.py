@@ -7,6 +7,8 @@ import pytest
 
 from sixstem.weights import WEIGHT_FILES
 
+pytest_plugins = ["tests.support.service_fixtures"]
+
 
 @pytest.fixture(scope="session")
 def model_directory():
