@@ -1,8 +1,11 @@
 import type { Storage } from 'redux-persist';
 import type { AudioPlayer } from './AudioPlayer';
+import type { Encoder } from './Encoder';
 import type { FilePicker } from './FilePicker';
 import type { FileStore } from './FileStore';
+import type { JobsApi } from './JobsApi';
 import type { Monitor } from './Monitor';
+import type { ShareSheet } from './ShareSheet';
 
 export interface BuildInfo {
   appVersion: string;
@@ -21,6 +24,9 @@ export interface Services {
   /** Files that can be rendered again, which the system may delete. */
   cacheFiles: FileStore;
   filePicker: FilePicker;
+  jobsApi: JobsApi;
+  encoder: Encoder;
+  shareSheet: ShareSheet;
   onlineMonitor: Monitor<boolean>;
   foregroundMonitor: Monitor<boolean>;
   AudioPlayer: AudioPlayer;

@@ -1,4 +1,5 @@
 import { combineSlices } from '@reduxjs/toolkit';
+import { chordOptionsSlice } from './chordOptionsSlice';
 import { mixesSlice } from './mixesSlice';
 import { settingsSlice } from './settingsSlice';
 import { songFilesApi } from './songFilesApi';
@@ -7,6 +8,7 @@ import { songsSlice } from './songs/songsSlice';
 export const rootReducer = combineSlices(
   songsSlice,
   mixesSlice,
+  chordOptionsSlice,
   settingsSlice,
   songFilesApi,
 );
@@ -16,5 +18,6 @@ export type RootState = ReturnType<typeof rootReducer>;
 export const PERSISTED_SLICES: (keyof RootState)[] = [
   'songs',
   'mixes',
+  'chordOptions',
   'settings',
 ];

@@ -1,10 +1,13 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { version } from '../../package.json';
 import type { Services } from '../../services/Services';
+import { createFakeEncoder } from '../../test/fakes/encoder';
 import type { Simulation } from '../preview/simulation';
 import { createPreviewFilePicker } from './filePicker';
 import { createPreviewFileStore } from './fileStore';
+import { createPreviewJobsApi } from './jobsApi';
 import { PreviewAudioPlayer } from './PreviewAudioPlayer';
+import { createPreviewShareSheet } from './shareSheet';
 
 const LOW_FREE_BYTES = 1e6;
 const NORMAL_FREE_BYTES = 18.2e9;
@@ -23,6 +26,9 @@ export function createPreviewServices(simulation: Simulation): Services {
     documentFiles,
     cacheFiles,
     filePicker: createPreviewFilePicker(documentFiles),
+    jobsApi: createPreviewJobsApi(documentFiles, simulation),
+    encoder: createFakeEncoder({ documentFiles, cacheFiles }),
+    shareSheet: createPreviewShareSheet(cacheFiles),
     onlineMonitor: simulation.isOnline,
     foregroundMonitor: simulation.isForeground,
     AudioPlayer: PreviewAudioPlayer,

@@ -10,14 +10,19 @@ import {
 } from '@sayem314/react-native-keep-awake';
 import BootSplash from 'react-native-bootsplash';
 import { getFreeDiskStorage } from 'react-native-device-info';
+import Share from 'react-native-share';
 import { Video } from 'react-native-video';
 import { v4 as createUuid } from 'uuid';
+import NativeEncoder from '../../encoder/spec/NativeEncoder';
+import { createHttpJobsApi } from '../api/httpJobsApi';
 import type { AudioPlayer } from '../AudioPlayer';
 import type { Services } from '../Services';
 import { getBuildInfo } from './buildInfo';
+import { createPhoneEncoder } from './encoder';
 import { createPhoneFilePicker } from './filePicker';
 import { createPhoneFileStore } from './fileStore';
 import { createForegroundMonitor, createOnlineMonitor } from './monitors';
+import { createPhoneShareSheet } from './shareSheet';
 
 export function createPhoneServices(): Services {
   const documentFiles = createPhoneFileStore(DocumentDirectoryPath);
@@ -28,6 +33,9 @@ export function createPhoneServices(): Services {
     documentFiles,
     cacheFiles,
     filePicker: createPhoneFilePicker(documentFiles),
+    jobsApi: createHttpJobsApi(documentFiles),
+    encoder: createPhoneEncoder(NativeEncoder, { documentFiles, cacheFiles }),
+    shareSheet: createPhoneShareSheet(Share, cacheFiles),
     onlineMonitor: createOnlineMonitor(),
     foregroundMonitor: createForegroundMonitor(),
     AudioPlayer: Video as AudioPlayer,

@@ -2,8 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { createMonitor } from '../../services/Monitor';
 import type { BuildInfo, Services } from '../../services/Services';
 import { createFakeAudioPlayers } from './audioPlayers';
+import { createFakeEncoder } from './encoder';
 import { createFakeFilePicker } from './filePicker';
 import { createFakeFileStore } from './fileStore';
+import { createFakeJobsApi } from './jobsApi';
+import { createFakeShareSheet } from './shareSheet';
 
 function createFakeStateStorage() {
   const items = new Map<string, string>();
@@ -35,6 +38,9 @@ export function createFakeServices() {
     documentFiles,
     cacheFiles,
     filePicker: createFakeFilePicker(documentFiles),
+    jobsApi: createFakeJobsApi(documentFiles),
+    encoder: createFakeEncoder({ documentFiles, cacheFiles }),
+    shareSheet: createFakeShareSheet(cacheFiles),
     onlineMonitor: createMonitor<boolean>(true),
     foregroundMonitor: createMonitor<boolean>(true),
     AudioPlayer: audioPlayers.Player,
