@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import Svg, { Rect } from 'react-native-svg';
+import { layOutKeyboard } from '../../model/chords/keyboard';
+import type { PianoVoicing } from '../../model/chords/voicing';
+import type { DiagramColors } from './diagramColors';
+import { SymbolGlyphs } from './SymbolGlyphs';
+
+const WIDTH = 178;
+const HEIGHT = 76;
+export const PIANO_ASPECT_RATIO = WIDTH / HEIGHT;
+
+const MARGIN = 1;
+/** Black keys are too narrow for a name, so their names stand above this line. */
+const KEY_TOP = 13;
+const WHITE_KEY_HEIGHT = HEIGHT - KEY_TOP - MARGIN;
+const BLACK_KEY_SCALE = 0.62;
+
+interface PianoDiagramProps {
+  voicing: PianoVoicing;
+  colors: DiagramColors;
+}
+
+/** A keyboard that fills its parent, with the pressed keys lit and named. */
+export function PianoDiagram({
+  voicing,
+  colors,
+}: PianoDiagramProps): ReactElement {
+  const keys = layOutKeyboard(voicing.notes);
+  const whiteKeys = keys.filter(key => !key.isBlack);
+  const blackKeys = keys.filter(key => key.isBlack);
+  const keyWidth = (WIDTH - 2 * MARGIN) / whiteKeys.length;
+  return (
+    <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+      {[...whiteKeys, ...blackKeys].map(key => {
+        const scale = key.isBlack ? BLACK_KEY_SCALE : 1;
+        const keyColor = key.isBlack ? colors.blackKey : colors.whiteKey;
+        return (
+          <Rect
+            key={key.midiNumber}
+            x={MARGIN + (key.centre - scale / 2) * keyWidth}
+            y={KEY_TOP}
+            width={scale * keyWidth}
+            height={scale * WHITE_KEY_HEIGHT}
+            rx={2}
+            fill={key.name ? colors.mark : keyColor}
+            stroke={key.isBlack ? colors.blackKey : colors.keyOutline}
+          />
+        );
+      })}
+      {keys.map(
+        ({ midiNumber, isBlack, centre, name }) =>
+          name && (
+            <SymbolGlyphs
+              key={midiNumber}
+              symbol={name}
+              centreX={MARGIN + centre * keyWidth}
+              baselineY={isBlack ? KEY_TOP - 3 : HEIGHT - 7}
+              fontSize={0.7 * keyWidth}
+              fill={isBlack ? colors.mark : colors.onMark}
+            />
+          ),
+      )}
+    </Svg>
+  );
+}
