@@ -5,6 +5,9 @@ import type { StemKind } from './stem';
 
 export const SONGS_DIRECTORY = 'songs';
 
+/** Holds copies of picked files until the user confirms the import. */
+export const IMPORTS_DIRECTORY = 'imports';
+
 export function getSongDirectory(songId: string): string {
   return `${SONGS_DIRECTORY}/${songId}`;
 }
@@ -32,4 +35,13 @@ export function getWaveformsPath(songId: string): string {
 
 export function getSpectrogramPath(songId: string): string {
   return `${getResultDirectory(songId)}/spectrogram.png`;
+}
+
+/** Returns the directory of the downloads that are not yet verified. */
+export function getPartialDirectory(songId: string): string {
+  return `${getResultDirectory(songId)}/partial`;
+}
+
+export function isResultDirectory(path: string): boolean {
+  return path === getResultDirectory(path.split('/')[1]);
 }

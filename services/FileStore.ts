@@ -12,6 +12,11 @@ export interface DownloadResponse {
   contentLength: number | null;
 }
 
+export interface FileSegment {
+  offset: number;
+  bytes: Uint8Array;
+}
+
 /**
  * The files below one root directory. Every path is relative to that root, and every method
  * that creates a file also creates its parent directories.
@@ -29,6 +34,8 @@ export interface FileStore {
   writeText(path: string, text: string): Promise<void>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** Writes segments, which are sorted and disjoint, with zeros between them. */
+  writeSparseFile(path: string, segments: FileSegment[]): Promise<void>;
   /** Replaces an existing file at destinationPath. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file or a directory. A missing path is not an error. */
@@ -37,4 +44,12 @@ export interface FileStore {
   createFormPart(path: string): Promise<unknown>;
   /** Resolves for any HTTP status. The caller verifies the file before it uses it. */
   downloadFile(request: DownloadRequest): Promise<DownloadResponse>;
+}
+
+/** Recognizes Android's message and iOS's error code for a write to a full disk. */
+export function isDiskFullError(error: unknown): boolean {
+  const { code, message } = Object(error);
+  return /ENOSPC|No space left|NSCocoaErrorDomain\W?640/i.test(
+    `${code} ${message}`,
+  );
 }

@@ -1,6 +1,6 @@
 import type { DiagnosticsEvent } from '../services/JobsApi';
 import type { AppThunk } from './hooks';
-import { selectServerUrl } from './serverUrl';
+import { selectServerUrl } from './serverAccess';
 
 /**
  * Sends an anonymous event if diagnostics are on. An event that cannot be sent is dropped.

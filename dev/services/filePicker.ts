@@ -16,11 +16,12 @@ export function createPreviewFilePicker(
   documentFiles: PreviewFileStore,
 ): FilePicker {
   return {
-    async pickAudioFile(destinationPath) {
+    async pickAudioFile(destinationPath, onCopyStart) {
       const file = await chooseFile();
       if (file === null) {
         return null;
       }
+      onCopyStart?.();
       await documentFiles.writeFile(destinationPath, file);
       return { name: file.name };
     },

@@ -1,4 +1,5 @@
 import type { FileStore } from '../../services/FileStore';
+import { joinSegments } from '../../test/fakes/fileStore';
 
 export interface PreviewFileStore extends FileStore {
   readFile(path: string): Promise<File>;
@@ -105,6 +106,8 @@ export function createPreviewFileStore(rootName: string): PreviewFileStore {
     writeBytes: (path, bytes) => writeFile(path, new Blob([bytes as BlobPart])),
     appendBytes: (path, bytes) =>
       writeFile(path, new Blob([bytes as BlobPart]), true),
+    writeSparseFile: (path, segments) =>
+      writeFile(path, new Blob([joinSegments(segments) as BlobPart])),
     async moveFile(sourcePath, destinationPath) {
       await writeFile(destinationPath, await readFile(sourcePath));
       await deletePath(sourcePath);

@@ -1,12 +1,10 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import { fromByteArray, toByteArray } from 'base64-js';
-import type {
-  DownloadRequest,
-  DownloadResponse,
-  FileStore,
-} from '../FileStore';
+import { isResultDirectory } from '../../model/songPaths';
+import type { FileSegment, FileStore } from '../FileStore';
+import { downloadToPath } from './download';
 
-const DOWNLOAD_PROGRESS_INTERVAL_MS = 250;
+const SEGMENTS_PER_BATCH = 64;
 
 export interface PhoneFileStore extends FileStore {
   getAbsolutePath(path: string): string;
@@ -24,40 +22,23 @@ async function getDirectoryBytes(absolutePath: string): Promise<number> {
   return sizes.reduce((sum, size) => sum + size, 0);
 }
 
-function downloadToPath(
-  { url, headers, signal, onProgress }: DownloadRequest,
+/** Both platforms fill the gap before a write beyond the end of the file with zeros. */
+async function writeSegments(
   absolutePath: string,
-): Promise<DownloadResponse> {
-  return new Promise((resolve, reject) => {
-    const rejectAsStopped = (): void =>
-      reject(new Error(`Download to ${absolutePath} stopped`));
-    if (signal.aborted) {
-      rejectAsStopped();
-      return;
-    }
-    let contentLength: number | null = null;
-    const { jobId, promise } = fs.downloadFile({
-      fromUrl: url,
-      toFile: absolutePath,
-      headers,
-      progressInterval: DOWNLOAD_PROGRESS_INTERVAL_MS,
-      begin: event => {
-        contentLength = event.contentLength < 0 ? null : event.contentLength;
-      },
-      progress: event =>
-        contentLength && onProgress?.(event.bytesWritten / contentLength),
-      // iOS leaves the promise of an interrupted, resumable download pending.
-      resumable: rejectAsStopped,
-    });
-    const stopDownload = (): void => {
-      fs.stopDownload(jobId);
-      rejectAsStopped();
-    };
-    signal.addEventListener('abort', stopDownload);
-    promise
-      .then(({ statusCode }) => resolve({ statusCode, contentLength }), reject)
-      .finally(() => signal.removeEventListener('abort', stopDownload));
-  });
+  segments: FileSegment[],
+): Promise<void> {
+  const base64Cache = new Map<Uint8Array, string>();
+  const writeSegment = ({ offset, bytes }: FileSegment): Promise<void> => {
+    const base64 = base64Cache.get(bytes) ?? fromByteArray(bytes);
+    base64Cache.set(bytes, base64);
+    return fs.write(absolutePath, base64, offset, 'base64');
+  };
+  await fs.writeFile(absolutePath, '');
+  for (let index = 0; index < segments.length; index += SEGMENTS_PER_BATCH) {
+    await Promise.all(
+      segments.slice(index, index + SEGMENTS_PER_BATCH).map(writeSegment),
+    );
+  }
 }
 
 export function createPhoneFileStore(rootDirectory: string): PhoneFileStore {
@@ -68,9 +49,12 @@ export function createPhoneFileStore(rootDirectory: string): PhoneFileStore {
     fs.exists(getAbsolutePath(path));
 
   async function prepareFilePath(path: string): Promise<string> {
-    const absolutePath = getAbsolutePath(path);
-    await fs.mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')));
-    return absolutePath;
+    const directory = path.split('/').slice(0, -1).join('/');
+    await fs.mkdir(getAbsolutePath(directory), {
+      // Results are large, and the server can derive them again from the source.
+      NSURLIsExcludedFromBackupKey: isResultDirectory(directory),
+    });
+    return getAbsolutePath(path);
   }
 
   async function deletePath(path: string): Promise<void> {
@@ -96,10 +80,14 @@ export function createPhoneFileStore(rootDirectory: string): PhoneFileStore {
     listDirectory: async path =>
       (await hasPath(path)) ? fs.readdir(getAbsolutePath(path)) : [],
     readText: path => fs.readFile(getAbsolutePath(path)),
-    readBytes: async (path, offset, length) =>
-      toByteArray(
-        await fs.read(getAbsolutePath(path), length, offset, 'base64'),
-      ),
+    async readBytes(path, offset, length) {
+      const absolutePath = getAbsolutePath(path);
+      const { size } = await fs.stat(absolutePath);
+      // Android rejects a read at the end of the file, and iOS reads everything for length 0.
+      return offset >= size || length === 0
+        ? new Uint8Array()
+        : toByteArray(await fs.read(absolutePath, length, offset, 'base64'));
+    },
     writeText: async (path, text) =>
       fs.writeFile(await prepareFilePath(path), text),
     writeBytes: async (path, bytes) =>
@@ -110,6 +98,8 @@ export function createPhoneFileStore(rootDirectory: string): PhoneFileStore {
         fromByteArray(bytes),
         'base64',
       ),
+    writeSparseFile: async (path, segments) =>
+      writeSegments(await prepareFilePath(path), segments),
     async moveFile(sourcePath, destinationPath) {
       // iOS refuses to move a file onto an existing one.
       await deletePath(destinationPath);

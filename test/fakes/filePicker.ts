@@ -9,10 +9,11 @@ export interface FakeFilePicker extends FilePicker {
 export function createFakeFilePicker(documentFiles: FileStore): FakeFilePicker {
   const picker: FakeFilePicker = {
     nextFile: null,
-    async pickAudioFile(destinationPath) {
+    async pickAudioFile(destinationPath, onCopyStart) {
       if (picker.nextFile === null) {
         return null;
       }
+      onCopyStart?.();
       await documentFiles.writeBytes(destinationPath, picker.nextFile.content);
       return { name: picker.nextFile.name };
     },

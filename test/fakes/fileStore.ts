@@ -1,10 +1,17 @@
-import type { FileStore } from '../../services/FileStore';
+import type { FileSegment, FileStore } from '../../services/FileStore';
 
 export interface FakeFileStore extends FileStore {
   /** File contents by path. */
   files: Map<string, Uint8Array>;
   /** While true, every write fails as it does on a full disk. */
   isFull: boolean;
+}
+
+export function joinSegments(segments: FileSegment[]): Uint8Array {
+  const lastSegment = segments[segments.length - 1];
+  const content = new Uint8Array(lastSegment.offset + lastSegment.bytes.length);
+  segments.forEach(({ offset, bytes }) => content.set(bytes, offset));
+  return content;
 }
 
 export function createFakeFileStore(): FakeFileStore {
@@ -55,6 +62,8 @@ export function createFakeFileStore(): FakeFileStore {
         path,
         Buffer.concat([files.get(path) ?? new Uint8Array(), bytes]),
       ),
+    writeSparseFile: (path, segments) =>
+      writeBytes(path, joinSegments(segments)),
     async moveFile(sourcePath, destinationPath) {
       files.set(destinationPath, readFile(sourcePath));
       files.delete(sourcePath);

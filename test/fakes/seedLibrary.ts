@@ -1,4 +1,5 @@
 import type { SongAnalysis } from '../../model/analysis';
+import type { ChordOptions } from '../../model/chords/options';
 import type { MixState } from '../../model/mix';
 import type { Settings } from '../../model/settings';
 import type { Song } from '../../model/song';
@@ -9,9 +10,11 @@ import {
   getStemPath,
   getWaveformsPath,
 } from '../../model/songPaths';
+import { INITIAL_ATTEMPT_STATE } from '../../model/songTransitions';
 import { STEM_KINDS, type StemKind } from '../../model/stem';
 import type { FileStore } from '../../services/FileStore';
 import type { Services } from '../../services/Services';
+import { chordOptionsChanged } from '../../store/chordOptionsSlice';
 import { loadStore } from '../../store/loadStore';
 import { mixChanged } from '../../store/mixesSlice';
 import { flushState } from '../../store/persistence';
@@ -24,6 +27,7 @@ import { SAMPLE_BPM, SAMPLE_KEY } from './sampleSong/score';
 export interface SongSeed {
   song?: Partial<Song>;
   mix?: Partial<MixState>;
+  chordOptions?: Partial<ChordOptions>;
   analysis?: Partial<SongAnalysis>;
   silentStems?: StemKind[];
   /** false stores the library entry only. */
@@ -43,6 +47,7 @@ export function createSong(
   const { id = 'song-1', status = 'ready' } = overrides;
   const isReady = status === 'ready';
   return {
+    ...INITIAL_ATTEMPT_STATE,
     id,
     status,
     title: 'Harbour Lights',
@@ -51,10 +56,8 @@ export function createSong(
     durationMs: 60_000,
     sizeBytes: 9_800_000,
     localSourceUri: getSourcePath(id, overrides.sourceFormat ?? 'wav'),
-    jobId: null,
+    attemptId: `attempt-${id}`,
     progress: isReady ? 100 : 0,
-    stage: null,
-    errorCode: null,
     createdAt: new Date().toISOString(),
     bpm: isReady ? SAMPLE_BPM : null,
     beatOffsetMs: isReady ? 0 : null,
@@ -128,6 +131,12 @@ export async function seedLibrary(
     }
     store.dispatch(songAdded(song));
     store.dispatch(mixChanged({ songId: song.id, changes: seed.mix ?? {} }));
+    store.dispatch(
+      chordOptionsChanged({
+        songId: song.id,
+        changes: seed.chordOptions ?? {},
+      }),
+    );
   }
   await store.dispatch(flushState());
 }
