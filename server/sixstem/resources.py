@@ -24,6 +24,8 @@ _MAX_REDIS_CONNECTIONS = 2000
 class Resources:
     settings: Settings
     session_factory: async_sessionmaker[AsyncSession]
+    # For single reads: saves the BEGIN and ROLLBACK round trips.
+    autocommit_session_factory: async_sessionmaker[AsyncSession]
     redis: Redis
     celery_app: Celery
     storage: JobStorage
@@ -36,6 +38,9 @@ async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
     resources = Resources(
         settings=settings,
         session_factory=async_sessionmaker(engine, expire_on_commit=False),
+        autocommit_session_factory=async_sessionmaker(
+            engine.execution_options(isolation_level="AUTOCOMMIT")
+        ),
         redis=Redis.from_url(
             settings.redis_url, max_connections=_MAX_REDIS_CONNECTIONS, **REDIS_OPTIONS
         ),

@@ -5,12 +5,12 @@ from uuid import UUID, uuid4
 
 from fastapi import Request
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sixstem.errors import ApiError, ErrorCode
 from sixstem.jobs.models import IS_QUEUED, IS_RUNNING, Job
-from sixstem.jobs.service import count_jobs, is_visible_to
+from sixstem.jobs.service import is_visible_to
 from sixstem.jobs.uploads import receive_upload
 from sixstem.resources import Resources
 from sixstem.settings import Settings
@@ -67,12 +67,16 @@ async def _find_original_job_id(session: AsyncSession, job: Job) -> UUID | None:
 
 
 async def _check_job_limits(session: AsyncSession, settings: Settings, device_id: UUID) -> None:
-    active_count = await count_jobs(session, Job.device_id == device_id, IS_QUEUED | IS_RUNNING)
+    active_count = await _count_jobs(session, is_visible_to(device_id), IS_QUEUED | IS_RUNNING)
     if active_count >= settings.max_active_jobs_per_device:
         raise ApiError(ErrorCode.TOO_MANY_JOBS, f"The device has {active_count} active jobs")
-    queued_count = await count_jobs(session, IS_QUEUED)
+    queued_count = await _count_jobs(session, IS_QUEUED)
     if queued_count >= settings.max_queued_jobs:
         raise ApiError(ErrorCode.QUEUE_FULL, f"The queue holds {queued_count} jobs")
+
+
+async def _count_jobs(session: AsyncSession, *conditions: ColumnElement[bool]) -> int:
+    return (await session.execute(select(func.count()).where(*conditions))).scalar_one()
 
 
 def _check_free_disk(resources: Resources) -> None:

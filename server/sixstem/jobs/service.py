@@ -4,8 +4,8 @@ from pathlib import Path
 from uuid import UUID
 
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import ColumnElement, delete, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import BindParameter, ColumnElement, bindparam, case, delete, func, select
+from sqlalchemy.orm import aliased
 
 from sixstem.errors import ApiError, ErrorCode
 from sixstem.jobs.models import IS_EXPIRED, IS_QUEUED, Job
@@ -21,24 +21,22 @@ class JobNotFoundError(ApiError):
         super().__init__(ErrorCode.JOB_NOT_FOUND, f"Job {job_id} does not exist")
 
 
-def is_visible_to(device_id: UUID) -> ColumnElement[bool]:
+def is_visible_to(device_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     return (Job.device_id == device_id) & ~IS_EXPIRED
 
 
-async def count_jobs(session: AsyncSession, *conditions: ColumnElement[bool]) -> int:
-    statement = select(func.count()).select_from(Job).where(~IS_EXPIRED, *conditions)
-    return (await session.execute(statement)).scalar_one()
+_other_job = aliased(Job)
+_QUEUE_POSITION = select(func.count()).where(
+    _other_job.status == JobStatus.QUEUED, _other_job.created_at <= Job.created_at
+)
+# Built once, because every poll runs it.
+_SELECT_JOB = select(Job, case((IS_QUEUED, _QUEUE_POSITION.scalar_subquery()))).where(
+    Job.id == bindparam("job_id"), is_visible_to(bindparam("device_id"))
+)
 
 
 async def get_job_details(resources: Resources, job_id: UUID, device_id: UUID) -> JobDetails:
-    queue_position = None
-    async with resources.session_factory() as session:
-        job = await _get_job(session, job_id, device_id)
-        if job.status is JobStatus.QUEUED:
-            queue_position = 1 + await count_jobs(
-                session, IS_QUEUED, Job.created_at < job.created_at
-            )
-
+    job, queue_position = await _get_job_and_queue_position(resources, job_id, device_id)
     stem_keys = {kind: f"jobs/{job.id}/stems/{kind}" for kind in StemKind}
     return JobDetails(
         status=job.status,
@@ -55,8 +53,7 @@ async def get_job_details(resources: Resources, job_id: UUID, device_id: UUID) -
 
 
 async def get_result_directory(resources: Resources, job_id: UUID, device_id: UUID) -> Path:
-    async with resources.session_factory() as session:
-        job = await _get_job(session, job_id, device_id)
+    job, _ = await _get_job_and_queue_position(resources, job_id, device_id)
     if job.status is not JobStatus.DONE:
         raise ApiError(ErrorCode.JOB_NOT_DONE, f"Job {job_id} has status {job.status}")
     return resources.storage.get_result_directory(job.id, job.attempt_count)
@@ -73,8 +70,13 @@ async def delete_job(resources: Resources, job_id: UUID, device_id: UUID) -> Non
     await run_in_threadpool(resources.storage.delete_job_files, job_id)
 
 
-async def _get_job(session: AsyncSession, job_id: UUID, device_id: UUID) -> Job:
-    job = await session.scalar(select(Job).where(Job.id == job_id, is_visible_to(device_id)))
-    if job is None:
+async def _get_job_and_queue_position(
+    resources: Resources, job_id: UUID, device_id: UUID
+) -> tuple[Job, int | None]:
+    async with resources.autocommit_session_factory() as session:
+        result = await session.execute(_SELECT_JOB, {"job_id": job_id, "device_id": device_id})
+        row = result.one_or_none()
+    if row is None:
         raise JobNotFoundError(job_id)
-    return job
+    job, queue_position = row
+    return job, queue_position

@@ -16,14 +16,17 @@ from sixstem.jobs.models import Job
 SERVER_DIRECTORY = Path(__file__).parents[2]
 
 
+def replace_database(url, database_name):
+    return make_url(url).set(database=database_name).render_as_string(hide_password=False)
+
+
 class TemporaryDatabase:
     """A uniquely named database on the PostgreSQL server at server_url."""
 
     def __init__(self, server_url):
         self._name = f"sixstem_test_{uuid4().hex}"
-        self._server_engine = create_database_engine(server_url)
-        url = make_url(server_url).set(database=self._name)
-        self.url = url.render_as_string(hide_password=False)
+        self._server_engine = create_database_engine(replace_database(server_url, "postgres"))
+        self.url = replace_database(server_url, self._name)
 
     def __enter__(self):
         self._execute(f"CREATE DATABASE {self._name}")
