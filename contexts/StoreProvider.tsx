@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { Provider } from 'react-redux';
 import { type AppStore, loadStore } from '../store/loadStore';
+import { startSongWorkflow } from '../store/workflow/startSongWorkflow';
 import { useServices } from './ServicesContext';
 
 /** Renders its children, and hides the splash screen, once the persisted state has loaded. */
@@ -19,6 +20,8 @@ export function StoreProvider({
       .then(setStore, showBoundary)
       .finally(services.hideSplashScreen);
   }, [services, showBoundary]);
+
+  useEffect(() => store?.dispatch(startSongWorkflow(store.subscribe)), [store]);
 
   return store && <Provider store={store}>{children}</Provider>;
 }
