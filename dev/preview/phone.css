@@ -10,6 +10,7 @@
 
 @font-face {
   font-family: Inter-Bold;
+  font-weight: 700;
   src: url('../../assets/fonts/Inter-Bold.ttf');
 }
 
