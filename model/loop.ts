@@ -1,7 +1,10 @@
 import { clampValue } from './clamp';
-import type { MixState } from './mix';
+import type { MixState, SavedLoop } from './mix';
 
 export const MIN_LOOP_DURATION_MS = 500;
+export const MAX_LOOP_NAME_LENGTH = 40;
+const DEFAULT_BAR_COUNT = 4;
+const DEFAULT_LOOP_DURATION_MS = 10_000;
 /** A time this far from every beat lies in a passage without beats, and is not snapped. */
 const MAX_SNAP_DISTANCE_MS = 1000;
 
@@ -11,6 +14,15 @@ export interface LoopRange {
 }
 
 export type LoopEdge = keyof LoopRange;
+
+export const LOOP_EDGES: LoopEdge[] = ['startMs', 'endMs'];
+
+export interface LoopConstraints {
+  /** Duration of the song. */
+  durationMs: number;
+  /** The beats that an edge snaps to; empty when snapping is off. */
+  snapTimesMs: number[];
+}
 
 /** Returns the mix's loop, whether it is on or off, or null if none has been set. */
 export function getLoopRange({
@@ -34,40 +46,8 @@ export function constrainLoop(range: LoopRange, durationMs: number): LoopRange {
   return { startMs, endMs };
 }
 
-/** Moves one edge towards timeMs, as far as the song and the other edge allow. */
-export function moveLoopEdge(
-  { startMs, endMs }: LoopRange,
-  edge: LoopEdge,
-  timeMs: number,
-  durationMs: number,
-): LoopRange {
-  'worklet';
-  return edge === 'startMs'
-    ? { startMs: clampValue(timeMs, 0, endMs - MIN_LOOP_DURATION_MS), endMs }
-    : {
-        startMs,
-        endMs: clampValue(timeMs, startMs + MIN_LOOP_DURATION_MS, durationMs),
-      };
-}
-
-/** Sets one edge to timeMs. If that passes the other edge, the other moves to its end of the song. */
-export function markLoopEdge(
-  range: LoopRange | null,
-  edge: LoopEdge,
-  timeMs: number,
-  durationMs: number,
-): LoopRange {
-  const { startMs = 0, endMs = durationMs } = range ?? {};
-  return constrainLoop(
-    edge === 'startMs'
-      ? { startMs: timeMs, endMs: timeMs < endMs ? endMs : durationMs }
-      : { startMs: timeMs >= startMs ? startMs : 0, endMs: timeMs },
-    durationMs,
-  );
-}
-
 /** Returns the beat nearest to timeMs, or timeMs if there is none nearby. */
-export function snapToBeat(timeMs: number, beatTimesMs: number[]): number {
+function snapToBeat(timeMs: number, beatTimesMs: number[]): number {
   'worklet';
   let snappedMs = timeMs;
   let minDistanceMs = MAX_SNAP_DISTANCE_MS;
@@ -79,6 +59,69 @@ export function snapToBeat(timeMs: number, beatTimesMs: number[]): number {
     }
   }
   return snappedMs;
+}
+
+/** Moves one edge towards timeMs, as far as the song and the other edge allow. */
+export function moveLoopEdge(
+  range: LoopRange,
+  edge: LoopEdge,
+  timeMs: number,
+  { durationMs, snapTimesMs }: LoopConstraints,
+): LoopRange {
+  'worklet';
+  const [minMs, maxMs] =
+    edge === 'startMs'
+      ? [0, range.endMs - MIN_LOOP_DURATION_MS]
+      : [range.startMs + MIN_LOOP_DURATION_MS, durationMs];
+  const edgeMs = snapToBeat(
+    clampValue(Math.round(timeMs), minMs, maxMs),
+    snapTimesMs.filter(beatMs => beatMs >= minMs && beatMs <= maxMs),
+  );
+  return { ...range, [edge]: edgeMs };
+}
+
+/** Sets one edge to timeMs. If that passes the other edge, the other moves to its end of the song. */
+export function markLoopEdge(
+  range: LoopRange | null,
+  edge: LoopEdge,
+  timeMs: number,
+  constraints: LoopConstraints,
+): LoopRange {
+  const keepsOtherEdge =
+    range !== null &&
+    (edge === 'startMs' ? timeMs < range.endMs : timeMs >= range.startMs);
+  return moveLoopEdge(
+    keepsOtherEdge ? range : { startMs: 0, endMs: constraints.durationMs },
+    edge,
+    timeMs,
+    constraints,
+  );
+}
+
+/** Moves one edge by deltaMs or, when snapping, to the next beat in that direction. */
+export function stepLoopEdge(
+  range: LoopRange,
+  edge: LoopEdge,
+  deltaMs: number,
+  constraints: LoopConstraints,
+): LoopRange {
+  const edgeMs = range[edge];
+  const adjacentBeatMs =
+    deltaMs > 0
+      ? constraints.snapTimesMs.find(beatMs => beatMs > edgeMs)
+      : constraints.snapTimesMs.filter(beatMs => beatMs < edgeMs).pop();
+  const timeMs = adjacentBeatMs ?? edgeMs + deltaMs;
+  return moveLoopEdge(range, edge, timeMs, constraints);
+}
+
+export function snapLoop(
+  range: LoopRange,
+  constraints: LoopConstraints,
+): LoopRange {
+  return LOOP_EDGES.reduce(
+    (snapped, edge) => moveLoopEdge(snapped, edge, range[edge], constraints),
+    range,
+  );
 }
 
 /** Returns barCount bars, from the bar that contains positionMs. downbeatTimesMs must not be empty. */
@@ -96,4 +139,35 @@ export function createBarLoop(
     startMs: downbeatTimesMs[barIndex],
     endMs: downbeatTimesMs[barIndex + barCount] ?? durationMs,
   };
+}
+
+/** Returns the loop that starts when the loop is switched on before one has been set. */
+export function createDefaultLoop(
+  downbeatTimesMs: number[],
+  positionMs: number,
+  durationMs: number,
+): LoopRange {
+  return downbeatTimesMs.length > 0
+    ? createBarLoop(downbeatTimesMs, positionMs, DEFAULT_BAR_COUNT, durationMs)
+    : { startMs: positionMs, endMs: positionMs + DEFAULT_LOOP_DURATION_MS };
+}
+
+/** Returns the number of bars in range, or null unless both edges are downbeats. */
+export function countLoopBars(
+  { startMs, endMs }: LoopRange,
+  downbeatTimesMs: number[],
+): number | null {
+  const startIndex = downbeatTimesMs.indexOf(startMs);
+  const endIndex = downbeatTimesMs.indexOf(endMs);
+  return startIndex >= 0 && endIndex >= 0 ? endIndex - startIndex : null;
+}
+
+/** Returns the first of "Loop 1", "Loop 2", ... that no saved loop has as its name. */
+export function suggestLoopName(savedLoops: SavedLoop[]): string {
+  const names = new Set(savedLoops.map(({ name }) => name));
+  let loopNumber = 1;
+  while (names.has(`Loop ${loopNumber}`)) {
+    loopNumber++;
+  }
+  return `Loop ${loopNumber}`;
 }

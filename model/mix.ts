@@ -1,4 +1,5 @@
 import { mapStemKinds, type StemKind } from './stem';
+import type { ValueRange } from './valueRange';
 
 export type MetronomeSubdivision = 'half' | 'beat' | 'double';
 export type MetronomeTiming = 'steady' | 'follow';
@@ -42,11 +43,26 @@ export interface MixState {
   countInBarCount: CountInBarCount;
 }
 
+/** The fields of a mix that set the stems' levels relative to each other. */
+export type StemBalance = Pick<MixState, 'stemVolumes' | 'mutes' | 'solo'>;
+
 export const MAX_VOLUME = 100;
 export const MAX_METRONOME_VOLUME = 125;
 export const MIN_SPEED = 0.5;
 export const MAX_SPEED = 1.5;
 export const SPEED_STEP = 0.05;
+export const SKIP_MS = 5000;
+
+export const VOLUME_RANGE: ValueRange = { min: 0, max: MAX_VOLUME, step: 5 };
+export const METRONOME_VOLUME_RANGE: ValueRange = {
+  ...VOLUME_RANGE,
+  max: MAX_METRONOME_VOLUME,
+};
+export const SPEED_RANGE: ValueRange = {
+  min: MIN_SPEED,
+  max: MAX_SPEED,
+  step: SPEED_STEP,
+};
 
 export const DEFAULT_MIX: MixState = {
   stemVolumes: mapStemKinds(() => MAX_VOLUME),
@@ -76,8 +92,12 @@ export function isStemAudible(
   return solo === null ? !mutes.includes(kind) : kind === solo;
 }
 
+export function getAudibleVolume(balance: StemBalance, kind: StemKind): number {
+  return isStemAudible(balance, kind) ? balance.stemVolumes[kind] : 0;
+}
+
 /** Returns the linear gain of a stem, from 0 to 1, for playback and export. */
 export function calculateStemGain(mix: MixState, kind: StemKind): number {
-  const volume = isStemAudible(mix, kind) ? mix.stemVolumes[kind] : 0;
+  const volume = getAudibleVolume(mix, kind);
   return (volume / MAX_VOLUME) * (mix.masterVolume / MAX_VOLUME);
 }
