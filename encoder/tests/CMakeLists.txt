@@ -1,0 +1,10 @@
+include(GoogleTest)
+find_package(GTest REQUIRED)
+find_path(MPG123_INCLUDE_DIR mpg123.h REQUIRED)
+find_library(MPG123_LIBRARY mpg123 REQUIRED)
+
+file(GLOB test_sources CONFIGURE_DEPENDS *.cpp)
+add_executable(encoder_tests ${test_sources})
+target_include_directories(encoder_tests SYSTEM PRIVATE "${MPG123_INCLUDE_DIR}")
+target_link_libraries(encoder_tests encoder_core GTest::gtest_main "${MPG123_LIBRARY}")
+gtest_discover_tests(encoder_tests DISCOVERY_TIMEOUT 60)
