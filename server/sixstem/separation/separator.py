@@ -34,6 +34,7 @@ class Separator:
         start_frames = calculate_start_frames(
             mix.frame_count, _get_segment_frame_count(mix.sample_rate)
         )
+        on_segment(0, len(start_frames))
         with (
             open_stem_buffer(result_directory) as stem_buffer,
             closing(self._separate_segments(mix, start_frames)) as segments,
