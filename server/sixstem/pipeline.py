@@ -13,7 +13,7 @@ from sixstem.analysis.schemas import Analysis
 from sixstem.audio.decoding import decode_audio
 from sixstem.audio.wav import WavFile
 from sixstem.background_step import BackgroundStep
-from sixstem.progress import FractionCallback, ProgressCallback, Stage, scale_progress
+from sixstem.progress import ProgressCallback, Stage, scale_progress
 from sixstem.separation.network import Network, load_network
 from sixstem.separation.separator import Separator
 from sixstem.song_result import SongResult
