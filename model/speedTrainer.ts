@@ -1,4 +1,5 @@
-import { SPEED_STEP, type SpeedTrainer } from './mix';
+import { SPEED_RANGE, type SpeedTrainer } from './mix';
+import { stepValue } from './valueRange';
 
 export interface TrainerProgress {
   speed: number;
@@ -18,7 +19,5 @@ export function advanceTrainer(
   if (speed >= targetSpeed || isSpeedLocked) {
     return { speed, repetition: repetitionCount };
   }
-  // Rounding removes the binary error of sums such as 0.55 + 0.05.
-  const nextSpeed = Math.round((speed + SPEED_STEP) * 100) / 100;
-  return { speed: Math.min(nextSpeed, targetSpeed), repetition: 1 };
+  return { speed: stepValue(speed, 1, SPEED_RANGE), repetition: 1 };
 }

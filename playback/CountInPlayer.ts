@@ -3,6 +3,7 @@ import { type CountIn, planCountIn } from '../model/countIn';
 import { calculateMetronomeGain } from '../model/metronome';
 import { loadBeatGrid } from '../store/clickTrack';
 import { ClickPlayer } from './ClickPlayer';
+import type { LatencyEstimate } from './LatencyEstimate';
 import type { SessionContext } from './SessionContext';
 import type { TrackPlayer } from './TrackPlayer';
 import { waitForDuration } from './waiting';
@@ -10,6 +11,25 @@ import { waitForDuration } from './waiting';
 /** Silence before the first click, which an audio output that is waking up would cut. */
 const LEADING_SILENCE_MS = 150;
 const TRAILING_SILENCE_MS = 500;
+const START_POLL_INTERVAL_MS = 50;
+const START_TIMEOUT_MS = 1000;
+
+/** Resolves with the time at which player's audio started, or with null if it does not start. */
+async function measureAudioStart(
+  player: TrackPlayer,
+  signal: AbortSignal,
+): Promise<number | null> {
+  const deadlineMs = Date.now() + START_TIMEOUT_MS;
+  while (!signal.aborted && Date.now() < deadlineMs) {
+    const requestTimestampMs = Date.now();
+    const positionMs = await player.readPositionMs();
+    if (positionMs !== null && positionMs > 0) {
+      return requestTimestampMs - positionMs;
+    }
+    await waitForDuration(START_POLL_INTERVAL_MS, signal);
+  }
+  return null;
+}
 
 /**
  * Plays the count-in from a short click track of its own, so that it also works before the
@@ -18,19 +38,18 @@ const TRAILING_SILENCE_MS = 500;
 export class CountInPlayer {
   private readonly clickPlayer: ClickPlayer;
 
-  constructor(private readonly context: SessionContext) {
+  constructor(
+    private readonly context: SessionContext,
+    private readonly startLatency: LatencyEstimate,
+  ) {
     this.clickPlayer = new ClickPlayer(context, 'countIn');
   }
 
   /**
-   * Counts in to positionMs, and resolves leadMs before the stems are due. Resolves early if
+   * Counts in to positionMs, and resolves when the stems must resume. Resolves early if
    * signal aborts or the count-in cannot be loaded.
    */
-  async playCountIn(
-    positionMs: number,
-    leadMs: number,
-    signal: AbortSignal,
-  ): Promise<void> {
+  async playCountIn(positionMs: number, signal: AbortSignal): Promise<void> {
     const { song, store } = this.context;
     const mix = this.context.getMix();
     const grid = await store.dispatch(loadBeatGrid(song.id)).catch(() => null);
@@ -48,8 +67,7 @@ export class CountInPlayer {
     );
     if (player !== null) {
       player.setControls({ volume: calculateMetronomeGain(mix) });
-      player.resume();
-      await this.followClicks(player, plan, leadMs, signal);
+      await this.playClicks(player, plan, signal);
     }
   }
 
@@ -69,32 +87,31 @@ export class CountInPlayer {
     return services.cacheFiles.writeSparseFile(path, segments);
   }
 
-  /** Publishes each beat, and times the end from the player's position instead of its start. */
-  private async followClicks(
+  private async playClicks(
     player: TrackPlayer,
     plan: CountIn,
-    leadMs: number,
     signal: AbortSignal,
   ): Promise<void> {
-    let firstClickTimestampMs = Date.now() + leadMs + LEADING_SILENCE_MS;
-    const endMs = plan.songStartMs - leadMs;
+    const resumeTimestampMs = Date.now();
+    player.resume();
+    await waitForDuration(LEADING_SILENCE_MS, signal);
+    const audioStartMs = await measureAudioStart(player, signal);
+    if (audioStartMs === null) {
+      return;
+    }
+    this.startLatency.addSample(audioStartMs - resumeTimestampMs);
+    const endMs = plan.songStartMs - this.startLatency.getLatencyMs();
     const waitForTime = (timeMs: number): Promise<void> =>
-      waitForDuration(firstClickTimestampMs + timeMs - Date.now(), signal);
-    const measureFirstClick = async (): Promise<void> => {
-      const requestTimestampMs = Date.now();
-      const positionMs = await player.readPositionMs();
-      if (positionMs !== null && player.isPlaying()) {
-        firstClickTimestampMs =
-          requestTimestampMs - positionMs + LEADING_SILENCE_MS;
-      }
-    };
+      waitForDuration(
+        audioStartMs + LEADING_SILENCE_MS + timeMs - Date.now(),
+        signal,
+      );
     for (const { timeMs, indexInBar } of plan.beats) {
       await waitForTime(Math.min(timeMs, endMs));
       if (signal.aborted) {
         return;
       }
       this.context.updateState({ countInBeat: indexInBar + 1 });
-      measureFirstClick();
     }
     await waitForTime(endMs);
   }

@@ -3,11 +3,13 @@ import type { MixState } from '../model/mix';
 import { getClockTimestampMs } from './clock';
 import { getCuePositionMs } from './cuePosition';
 import { LatencyEstimate } from './LatencyEstimate';
+import type { PlayerGroup } from './PlayerGroup';
 import type { SessionContext } from './SessionContext';
 
 const INITIAL_GAP_MS = 60;
 /** A longer gap lengthens the loop instead of replacing more of its last beat. */
 const MAX_COMPENSATED_GAP_MS = 150;
+const RETRY_DELAY_MS = 50;
 
 export function isLoopActive(mix: MixState): boolean {
   return mix.loopOn && getLoopRange(mix) !== null;
@@ -26,6 +28,7 @@ export class LoopScheduler {
 
   constructor(
     private readonly context: SessionContext,
+    private readonly group: PlayerGroup,
     private readonly onLoopEnd: () => void,
   ) {}
 
@@ -49,12 +52,21 @@ export class LoopScheduler {
       getClockTimestampMs(clock, mix.loopEndMs - preRollMs) -
       this.gap.getLatencyMs();
     this.timer = setTimeout(
-      this.onLoopEnd,
+      () => this.jumpUnlessStopped(),
       Math.max(jumpTimestampMs - Date.now(), 0),
     );
   }
 
   cancelJump(): void {
     clearTimeout(this.timer);
+  }
+
+  /** A jump would undo an interruption that PositionTracker has not confirmed yet. */
+  private jumpUnlessStopped(): void {
+    if (this.group.isPlaying()) {
+      this.onLoopEnd();
+    } else {
+      this.timer = setTimeout(() => this.scheduleJump(), RETRY_DELAY_MS);
+    }
   }
 }

@@ -48,6 +48,10 @@ export class PlayerGroup {
     this.needsSettling = true;
   }
 
+  isPlaying(): boolean {
+    return [...this.players.values()].some(player => player.isPlaying());
+  }
+
   pause(): void {
     this.players.forEach(player => player.setControls({ paused: true }));
   }

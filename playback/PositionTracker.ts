@@ -5,7 +5,8 @@ import type { PlayerGroup, PlayerReading } from './PlayerGroup';
 import type { SessionContext } from './SessionContext';
 import { waitForDuration } from './waiting';
 
-const SAMPLE_INTERVAL_MS = 200;
+/** Not a multiple of Android's 10 ms position refresh, whose error would then look constant. */
+const SAMPLE_INTERVAL_MS = 193;
 const CLOCK_TOLERANCE_MS = 10;
 /** A player that reports no stop is considered stopped after this many samples without progress. */
 const MAX_STALLED_SAMPLE_COUNT = 10;

@@ -27,7 +27,7 @@ export class SongSession {
     const group = new PlayerGroup(context);
     this.group = group;
     this.tracker = new PositionTracker(context, group);
-    this.loop = new LoopScheduler(context, () => this.repeatLoop());
+    this.loop = new LoopScheduler(context, group, () => this.repeatLoop());
     this.transport = new SongTransport(context, group, this.tracker, this.loop);
     this.metronome = new Metronome(context, group, () =>
       this.transport.synchronizePlayers(),

@@ -29,7 +29,7 @@ export class SongTransport {
     private readonly tracker: PositionTracker,
     private readonly loop: LoopScheduler,
   ) {
-    this.countInPlayer = new CountInPlayer(context);
+    this.countInPlayer = new CountInPlayer(context, this.startLatency);
   }
 
   /** Applies the requests that were made while the stems loaded. */
@@ -113,8 +113,7 @@ export class SongTransport {
     const cueMs = getCuePositionMs(positionMs, song.durationMs);
     await this.group.cue(cueMs, mix.speed, signal);
     if (!signal.aborted && this.requestedStatus === 'countingIn') {
-      const leadMs = this.startLatency.getLatencyMs();
-      await this.countInPlayer.playCountIn(cueMs, leadMs, signal);
+      await this.countInPlayer.playCountIn(cueMs, signal);
     }
     if (!signal.aborted && this.requestedStatus !== 'paused') {
       this.resumePlayers(cueMs, mix.speed, signal, onAudioStart);
@@ -162,7 +161,11 @@ export class SongTransport {
         },
         onClockCorrection: () => this.loop.scheduleJump(),
         onDrift: () => this.synchronizePlayers(),
-        onStall: stalledMs => this.pause(Math.max(stalledMs, positionMs)),
+        onStall: stalledMs => {
+          // No event will confirm `paused`, and until it is set, a seek restarts an iOS player.
+          this.group.requireSettling();
+          this.pause(Math.max(stalledMs, positionMs));
+        },
       },
       signal,
     );

@@ -16,7 +16,6 @@ export function getClockPositionMs(
   clock: PlaybackClock,
   timestampMs: number,
 ): number {
-  'worklet';
   const elapsedMs = Math.max(timestampMs - clock.timestampMs, 0);
   return clock.positionMs + elapsedMs * clock.rate;
 }

@@ -6,16 +6,7 @@ import {
 } from 'react';
 import type { OnLoadData } from 'react-native-video';
 import type { AudioPlayerProps } from '../../services/AudioPlayer';
-
-let audioContext: AudioContext | undefined;
-
-/** Elements that play through one AudioContext start on the same render quantum. */
-function connectToSharedOutput(audio: HTMLAudioElement): () => void {
-  audioContext ??= new AudioContext();
-  const source = audioContext.createMediaElementSource(audio);
-  source.connect(audioContext.destination);
-  return () => source.disconnect();
-}
+import { connectElement, startElement } from './audioMixer';
 
 /** An audio element with the props, events and methods of the phone's player. */
 export function PreviewAudioPlayer({
@@ -32,6 +23,7 @@ export function PreviewAudioPlayer({
   onPlaybackStateChanged,
 }: AudioPlayerProps): ReactElement {
   const audioRef = useRef<HTMLAudioElement>(null!);
+  const gainRef = useRef<GainNode>(null!);
 
   useImperativeHandle(ref, () => ({
     seek(seconds) {
@@ -39,17 +31,19 @@ export function PreviewAudioPlayer({
     },
     getCurrentPosition: async () => audioRef.current.currentTime,
   }));
-  useLayoutEffect(() => connectToSharedOutput(audioRef.current), []);
+  useLayoutEffect(() => {
+    // An element can be connected only once, and hot reloading repeats effects.
+    gainRef.current ??= connectElement(audioRef.current);
+  }, []);
   useLayoutEffect(() => {
     audioRef.current.playbackRate = rate;
-    audioRef.current.volume = volume;
+    gainRef.current.gain.value = volume;
   }, [rate, volume]);
   useLayoutEffect(() => {
     if (paused) {
       audioRef.current.pause();
     } else {
-      // play() rejects if pause() is called before the element has started.
-      audioRef.current.play().catch(() => {});
+      startElement(audioRef.current);
     }
   }, [paused]);
 

@@ -36,7 +36,7 @@ export function createFakeAudioPlayers(platform: FakePlatform = 'ios') {
   function Player(props: AudioPlayerProps) {
     const [player] = useState(() => {
       const track = props.testID!.replace('-player', '') as TrackName;
-      return new PLAYER_CLASSES[platform](track, device);
+      return new PLAYER_CLASSES[platform](track, device, props);
     });
     useImperativeHandle(
       props.ref,

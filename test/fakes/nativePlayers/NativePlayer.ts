@@ -18,20 +18,23 @@ export interface AudioDevice {
   isInCall: boolean;
 }
 
+interface PlayerStart {
+  positionMs: number;
+  /** The value of Date.now() at the first audio. */
+  startedAtMs: number;
+  rate: number;
+  volume: number;
+}
+
 /** What the iOS and Android players of react-native-video have in common. */
 export abstract class NativePlayer {
-  props: AudioPlayerProps = { paused: true, rate: 1, volume: 1 };
   /** Event handlers stay in JavaScript, so they do not wait for propDelayMs. */
   handlers: AudioPlayerProps = {};
   isLoaded = false;
   isPlaying = false;
   rate = 1;
   /** One entry for each time that the player has started. */
-  readonly starts: {
-    positionMs: number;
-    startedAtMs: number;
-    volume: number;
-  }[] = [];
+  readonly starts: PlayerStart[] = [];
   private anchor = { positionMs: 0, timestampMs: 0 };
   private cancelEnd = () => {};
   private readonly timers = new Set<ReturnType<typeof setTimeout>>();
@@ -39,6 +42,7 @@ export abstract class NativePlayer {
   constructor(
     readonly track: TrackName,
     protected readonly device: AudioDevice,
+    public props: AudioPlayerProps,
   ) {}
 
   abstract seek(positionMs: number): void;
@@ -109,7 +113,7 @@ export abstract class NativePlayer {
       : Math.max(Date.now(), this.anchor.timestampMs);
     if (isStarting) {
       const { volume } = this;
-      this.starts.push({ positionMs, startedAtMs: timestampMs, volume });
+      this.starts.push({ positionMs, startedAtMs: timestampMs, rate, volume });
     }
     if (isPlaying !== this.isPlaying) {
       this.emit('onPlaybackStateChanged', { isPlaying });
