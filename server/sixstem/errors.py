@@ -19,6 +19,8 @@ from sixstem.schemas import Schema
 
 logger = logging.getLogger(__name__)
 
+OUTAGE_ERRORS = (OperationalError, PoolTimeoutError, RedisError)
+
 
 class ErrorCode(StrEnum):
     MALFORMED_REQUEST = "malformed_request"
@@ -113,12 +115,12 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_disconnect(_: Request, error: ClientDisconnect) -> JSONResponse:
         return _render_error(ErrorCode.MALFORMED_REQUEST, "The request body is incomplete")
 
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
-    @app.exception_handler(RedisError)
     async def handle_outage(_: Request, error: Exception) -> JSONResponse:
         logger.warning("PostgreSQL or Redis is unavailable: %r", error)
         return _render_error(ErrorCode.SERVICE_UNAVAILABLE, "A backing service is unavailable")
+
+    for error_class in OUTAGE_ERRORS:
+        app.add_exception_handler(error_class, handle_outage)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:

@@ -18,7 +18,13 @@ from sixstem.jobs.pipeline_loader import PipelineFactory, PipelineLoader
 from sixstem.jobs.queue import JobQueue
 from sixstem.jobs.runner import JobRunner
 from sixstem.settings import WorkerSettings
-from sixstem.task_queue import JOB_QUEUE, PROCESS_NEXT_JOB_TASK, REDIS_OPTIONS, create_celery_app
+from sixstem.task_queue import (
+    JOB_QUEUE,
+    PROCESS_NEXT_JOB_TASK,
+    REDIS_OPTIONS,
+    create_celery_app,
+    notify_workers,
+)
 
 _CLEANUP_TASK = "delete_stale_data"
 # Workers alternate between their queues, so a backlog of jobs cannot starve the cleanup.
@@ -87,7 +93,9 @@ def _register_tasks(
     @app.task(name=PROCESS_NEXT_JOB_TASK)
     def process_next_job() -> None:
         runner.recover_stalled_jobs()
-        runner.run_next_job()
+        if runner.run_next_job():
+            # The messages for the remaining jobs are gone if Redis has restarted.
+            notify_workers(app)
         loader.preload_pipeline()
 
     @app.task(name=_CLEANUP_TASK)

@@ -12,7 +12,7 @@ from starlette.types import Message, Receive, Scope, Send
 from sixstem.analysis.schemas import Waveforms
 from sixstem.errors import ApiError, ErrorCode, describe_errors
 from sixstem.jobs import service
-from sixstem.jobs.parameters import DeviceId, JobId
+from sixstem.jobs.parameters import NO_STORE_HEADERS, DeviceId, JobId
 from sixstem.resources import ResourcesDependency
 from sixstem.result_files import get_spectrogram_path, get_stem_path, get_waveforms_path
 from sixstem.stems import StemKind
@@ -80,6 +80,6 @@ async def _serve_file(path: Path, media_type: str) -> FileResponse:
         stat_result = await aiofiles.os.stat(path)
     except FileNotFoundError as error:
         raise ApiError(ErrorCode.JOB_NOT_FOUND, f"{path.name} has been deleted") from error
-    # A shared cache ignores X-Device-Id and would serve the file to other devices.
-    headers = {"Cache-Control": "no-store"}
-    return ResultFileResponse(path, headers=headers, media_type=media_type, stat_result=stat_result)
+    return ResultFileResponse(
+        path, headers=NO_STORE_HEADERS, media_type=media_type, stat_result=stat_result
+    )

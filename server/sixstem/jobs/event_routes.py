@@ -6,10 +6,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
-from redis import RedisError
-from sqlalchemy.exc import OperationalError
 
-from sixstem.errors import ErrorCode
+from sixstem.errors import OUTAGE_ERRORS, ErrorCode
 from sixstem.jobs.channels import get_job_channel
 from sixstem.jobs.parameters import JobId
 from sixstem.jobs.schemas import JobProgress, JobStatus
@@ -44,7 +42,7 @@ async def stream_job_events(
             await websocket.close(status.WS_1008_POLICY_VIOLATION, ErrorCode.INVALID_REQUEST)
         except JobNotFoundError:
             await websocket.close(_JOB_NOT_FOUND_CLOSE_CODE, ErrorCode.JOB_NOT_FOUND)
-        except (OperationalError, RedisError):
+        except OUTAGE_ERRORS:
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER, ErrorCode.SERVICE_UNAVAILABLE)
         else:
             await websocket.close()

@@ -3,12 +3,12 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks, Header, Request
+from fastapi import APIRouter, BackgroundTasks, Header, Request, Response
 
 from sixstem.errors import ErrorCode, describe_errors
 from sixstem.jobs import service
 from sixstem.jobs.admission import admit_job
-from sixstem.jobs.parameters import DeviceId, JobId
+from sixstem.jobs.parameters import NO_STORE_HEADERS, DeviceId, JobId
 from sixstem.jobs.schemas import JobCreated, JobDetails
 from sixstem.jobs.uploads import UploadForm
 from sixstem.resources import ResourcesDependency
@@ -56,7 +56,10 @@ async def create_job(
 
 
 @router.get("/{id}", responses=describe_errors(ErrorCode.JOB_NOT_FOUND))
-async def get_job(resources: ResourcesDependency, job_id: JobId, device_id: DeviceId) -> JobDetails:
+async def get_job(
+    response: Response, resources: ResourcesDependency, job_id: JobId, device_id: DeviceId
+) -> JobDetails:
+    response.headers.update(NO_STORE_HEADERS)
     return await service.get_job_details(resources, job_id, device_id)
 
 

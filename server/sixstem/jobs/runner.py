@@ -43,11 +43,11 @@ class JobRunner:
             self._storage.delete_job_files(job_id)
             publish_job_change(self._redis, job_id)
 
-    def run_next_job(self) -> None:
-        """Claim the oldest queued job, if there is one, and run it to its end."""
+    def run_next_job(self) -> bool:
+        """Run the oldest queued job to its end. Return False if no job is queued."""
         attempt = self._queue.claim_next_job()
         if attempt is None:
-            return
+            return False
         heartbeat = HeartbeatThread(
             partial(self._queue.record_heartbeat, attempt),
             self._settings.heartbeat_interval_seconds,
@@ -64,6 +64,7 @@ class JobRunner:
         finally:
             heartbeat.stop()
         publish_job_change(self._redis, attempt.job_id)
+        return True
 
     def _run_pipeline(self, attempt: Attempt) -> SongResult:
         for earlier_number in range(1, attempt.number):

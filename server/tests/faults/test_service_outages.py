@@ -24,6 +24,18 @@ def test_job_uploaded_during_redis_outage_finishes(deployment, worker, device):
     assert device.wait_for_job_end(job_id)["status"] == "done"
 
 
+def test_one_message_drains_queue_whose_messages_were_lost(deployment, device):
+    device.create_job()
+    deployment.redis.kill()
+    deployment.redis.start()
+    deployment.wait_for_api()
+    last_job_id = device.create_job()
+
+    deployment.start_worker(SWEEP_INTERVAL_SECONDS="3600")
+
+    assert device.wait_for_job_end(last_job_id)["status"] == "done"
+
+
 def test_health_reports_redis_outage(deployment, device):
     deployment.redis.kill()
 

@@ -94,8 +94,9 @@ def test_download_returns_result_file(device, done_job_id, suffix, media_type, c
     assert response.headers["Content-Length"] == str(len(content))
 
 
-def test_download_is_not_cacheable(device, done_job_id):
-    response = device.send_request("GET", f"/jobs/{done_job_id}/stems/bass")
+@pytest.mark.parametrize("suffix", ["", *DOWNLOAD_SUFFIXES])
+def test_response_is_not_cacheable(device, done_job_id, suffix):
+    response = device.send_request("GET", f"/jobs/{done_job_id}{suffix}")
 
     assert response.headers["Cache-Control"] == "no-store"
 
