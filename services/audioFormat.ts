@@ -1,4 +1,4 @@
-import { type IFormat, parseFromTokenizer } from 'music-metadata';
+import type { IFormat } from 'music-metadata';
 import {
   AbstractRandomAccessTokenizer,
   EndOfStreamError,
@@ -77,6 +77,8 @@ export async function readAudioFormat(
   path: string,
   fileName: string,
 ): Promise<AudioFormat | null> {
+  // The parsers are large, and only an import needs them.
+  const { parseFromTokenizer } = await import('music-metadata');
   const size = (await files.getSizeBytes(path)) ?? 0;
   const tokenizer = new ReadAheadTokenizer(
     new FileStoreTokenizer(files, path, { size, path: fileName }),

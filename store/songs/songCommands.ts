@@ -1,5 +1,6 @@
+import { getSongExportsDirectory } from '../../model/exportPaths';
 import { isSongInProgress, type Song } from '../../model/song';
-import { getSongDirectory, SONGS_DIRECTORY } from '../../model/songPaths';
+import { getSongDirectory } from '../../model/songPaths';
 import type { AppThunk } from '../hooks';
 import { flushState } from '../persistence';
 import { deleteUnusedFiles, requestJobDeletion } from './cleanup';
@@ -9,6 +10,7 @@ import {
   songEventOccurred,
   songRemoved,
 } from './songsSlice';
+import { listLibraryDirectories } from './storage';
 
 /** Stops splitting a song and keeps its source file. */
 export function cancelSong(songId: string): AppThunk<Promise<void>> {
@@ -51,6 +53,7 @@ export function deleteSong(songId: string): AppThunk<Promise<void>> {
       await Promise.all([
         dispatch(deleteUnusedFiles(songId)),
         cacheFiles.deletePath(getSongDirectory(songId)),
+        cacheFiles.deletePath(getSongExportsDirectory(songId)),
         dispatch(flushState()),
       ]);
     }
@@ -58,12 +61,12 @@ export function deleteSong(songId: string): AppThunk<Promise<void>> {
 }
 
 export function deleteAllSongs(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { cacheFiles, documentFiles }) => {
+  return async (dispatch, getState, services) => {
     selectSongs(getState()).forEach(song => dispatch(removeSong(song)));
     await Promise.all([
-      documentFiles.deletePath(SONGS_DIRECTORY),
-      cacheFiles.deletePath(SONGS_DIRECTORY),
-      cacheFiles.deletePath('exports'),
+      ...listLibraryDirectories(services).map(({ files, path }) =>
+        files.deletePath(path),
+      ),
       dispatch(flushState()),
     ]);
   };
