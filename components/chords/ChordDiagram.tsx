@@ -12,6 +12,8 @@ import { PIANO_ASPECT_RATIO, PianoDiagram } from './PianoDiagram';
 interface ChordDiagramProps {
   voicing: Voicing | null;
   height: number;
+  /** Stretches a keyboard; a fretboard keeps its proportions. */
+  width?: number;
   timing?: ChordTiming;
 }
 
@@ -19,13 +21,14 @@ interface ChordDiagramProps {
 export function ChordDiagram({
   voicing,
   height,
+  width,
   timing = 'current',
 }: ChordDiagramProps): ReactElement {
   const colors = getDiagramColors(useTheme(), timing);
   const isLeftHanded = useAppSelector(state => state.settings.leftHandedOn);
   const aspectRatio =
     voicing?.instrument === 'piano' ? PIANO_ASPECT_RATIO : GUITAR_ASPECT_RATIO;
-  const size = { width: Math.round(height * aspectRatio), height };
+  const size = { width: width ?? Math.round(height * aspectRatio), height };
   if (voicing === null) {
     return (
       <Placeholder style={size}>
@@ -49,7 +52,11 @@ export function ChordDiagram({
           isLeftHanded={isLeftHanded}
         />
       ) : (
-        <PianoDiagram voicing={voicing} colors={colors} />
+        <PianoDiagram
+          voicing={voicing}
+          colors={colors}
+          aspectRatio={size.width / height}
+        />
       )}
     </Frame>
   );

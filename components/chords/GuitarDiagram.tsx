@@ -9,8 +9,8 @@ import {
   MUTED_FRET,
   STRING_COUNT,
 } from '../../model/chords/voicing';
-import { FONTS } from '../../theme/typography';
 import type { DiagramColors } from './diagramColors';
+import { SVG_FONT } from './SymbolGlyphs';
 
 const WIDTH = 112;
 const HEIGHT = 96;
@@ -72,7 +72,12 @@ export function GuitarDiagram({
   const getFretY = (fret: number): number =>
     TOP + (fret - baseFret + 0.5) * FRET_GAP;
   return (
-    <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+    <Svg
+      testID="guitar-diagram"
+      width="100%"
+      height="100%"
+      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+    >
       <Path
         d={GRID_PATH}
         stroke={colors.grid}
@@ -86,7 +91,7 @@ export function GuitarDiagram({
         strokeWidth={1.4}
         strokeLinecap="round"
       />
-      <G fontFamily={FONTS.bold} fontSize={10.8} textAnchor="middle">
+      <G {...SVG_FONT} fontSize={10.8} textAnchor="middle">
         {baseFret === 1 ? (
           <Rect
             x={LEFT - 0.5}

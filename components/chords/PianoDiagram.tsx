@@ -5,32 +5,40 @@ import type { PianoVoicing } from '../../model/chords/voicing';
 import type { DiagramColors } from './diagramColors';
 import { SymbolGlyphs } from './SymbolGlyphs';
 
-const WIDTH = 178;
 const HEIGHT = 76;
-export const PIANO_ASPECT_RATIO = WIDTH / HEIGHT;
+export const PIANO_ASPECT_RATIO = 2.34;
 
 const MARGIN = 1;
 /** Black keys are too narrow for a name, so their names stand above this line. */
-const KEY_TOP = 13;
+const KEY_TOP = 14;
 const WHITE_KEY_HEIGHT = HEIGHT - KEY_TOP - MARGIN;
 const BLACK_KEY_SCALE = 0.62;
+const MAX_FONT_SIZE = 12.5;
 
 interface PianoDiagramProps {
   voicing: PianoVoicing;
   colors: DiagramColors;
+  aspectRatio: number;
 }
 
 /** A keyboard that fills its parent, with the pressed keys lit and named. */
 export function PianoDiagram({
   voicing,
   colors,
+  aspectRatio,
 }: PianoDiagramProps): ReactElement {
   const keys = layOutKeyboard(voicing.notes);
   const whiteKeys = keys.filter(key => !key.isBlack);
   const blackKeys = keys.filter(key => key.isBlack);
-  const keyWidth = (WIDTH - 2 * MARGIN) / whiteKeys.length;
+  const width = HEIGHT * aspectRatio;
+  const keyWidth = (width - 2 * MARGIN) / whiteKeys.length;
   return (
-    <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+    <Svg
+      testID="piano-diagram"
+      width="100%"
+      height="100%"
+      viewBox={`0 0 ${width} ${HEIGHT}`}
+    >
       {[...whiteKeys, ...blackKeys].map(key => {
         const scale = key.isBlack ? BLACK_KEY_SCALE : 1;
         const keyColor = key.isBlack ? colors.blackKey : colors.whiteKey;
@@ -55,7 +63,7 @@ export function PianoDiagram({
               symbol={name}
               centreX={MARGIN + centre * keyWidth}
               baselineY={isBlack ? KEY_TOP - 3 : HEIGHT - 7}
-              fontSize={0.7 * keyWidth}
+              fontSize={Math.min(0.7 * keyWidth, MAX_FONT_SIZE)}
               fill={isBlack ? colors.mark : colors.onMark}
             />
           ),

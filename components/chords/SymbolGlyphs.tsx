@@ -3,6 +3,9 @@ import { G, Path, Text } from 'react-native-svg';
 import { layOutSymbol } from '../../model/chords/symbolLayout';
 import { FONTS } from '../../theme/typography';
 
+/** On iOS, react-native-svg selects the face by fontWeight, whatever the font's name says. */
+export const SVG_FONT = { fontFamily: FONTS.bold, fontWeight: 'bold' };
+
 /** Inter has no accidentals, so they are drawn: 100 units per em, with the baseline at 0. */
 const ACCIDENTAL_PATHS: Record<string, string> = {
   '♭': 'M5-88h9v36c4-4 8-5 12-5 8 0 13 6 13 14C39-28 23-18 5-10zM14-24c9-5 14-11 14-18 0-4-2-6-5-6s-7 2-9 6z',
@@ -43,7 +46,7 @@ export function SymbolGlyphs({
             key={run.x}
             x={x}
             y={baselineY}
-            fontFamily={FONTS.bold}
+            {...SVG_FONT}
             fontSize={runSize}
           >
             {run.text}

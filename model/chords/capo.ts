@@ -7,8 +7,8 @@ export const MAX_CAPO_FRET = 9;
 
 const MAX_SUGGESTED_FRET = 7;
 /** Mean difficulty that a capo must save to be suggested, and the addition for each fret. */
-const CAPO_COST = 0.6;
-const FRET_COST = 0.1;
+const CAPO_COST = 0.4;
+const FRET_COST = 0.2;
 /** Added to a shape without open strings, because a capo is there to avoid those. */
 const CLOSED_SHAPE_COST = 1.5;
 

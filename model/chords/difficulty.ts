@@ -14,7 +14,7 @@ const COSTS = {
   /** Indexed by the distance between the lowest and the highest fret. */
   stretch: [0, 0, 0.5, 3.5],
   /** The bass note lies two frets above the next pressed string. */
-  reachToBass: 1,
+  reachToBass: 2.5,
   openStringFarFromNut: 3,
   mutedBassString: 0.4,
   mutedInnerString: 3,

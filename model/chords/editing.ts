@@ -1,16 +1,16 @@
 import {
   type Chord,
+  formatChord,
+  getChordIntervals,
   getPitchClass,
   OCTAVE_SEMITONES,
   spellRoot,
   transposeNote,
 } from './chord';
+import { findVoicings } from './findVoicings';
 
-/** The slash chords that have a diagram in every key, by suffix. */
-const BASS_INTERVALS: Record<string, string[]> = {
-  '': ['2M', '3M', '5P', '7m'],
-  m: ['2M', '3m', '5P', '7m'],
-};
+/** Intervals that are common in the bass although the chord lacks them. */
+const PASSING_BASS_INTERVALS = ['7m', '2M'];
 
 /** Returns the twelve roots from C, spelled for key. The root of chord keeps its spelling. */
 export function listRootNotes(chord: Chord, key: string | null): string[] {
@@ -21,16 +21,21 @@ export function listRootNotes(chord: Chord, key: string | null): string[] {
   );
 }
 
-/** Returns the notes that chord can have as its bass, the root first. */
-export function listBassNotes({ root, suffix }: Chord): string[] {
-  const intervals = BASS_INTERVALS[suffix] ?? [];
-  return [root, ...intervals.map(interval => transposeNote(root, interval))];
+/** Returns the bass notes over which chord has a guitar diagram, the root first. */
+export function listBassNotes(chord: Chord): string[] {
+  const notes = [
+    ...getChordIntervals(chord.suffix),
+    ...PASSING_BASS_INTERVALS,
+  ].map(interval => transposeNote(chord.root, interval));
+  const playableNotes = notes.filter(
+    bass => findVoicings(formatChord({ ...chord, bass }), 'guitar').length > 0,
+  );
+  return [...new Set([chord.root, ...playableNotes])];
 }
 
-/** Changes the suffix of chord, and drops a bass that the new suffix cannot have. */
-export function replaceSuffix(chord: Chord, suffix: string): Chord {
-  const isBassAllowed = listBassNotes({ ...chord, suffix }).includes(
-    chord.bass,
-  );
-  return { ...chord, suffix, bass: isBassAllowed ? chord.bass : chord.root };
+/** Puts chord in root position if it has no guitar diagram over its bass. */
+export function constrainBass(chord: Chord): Chord {
+  return listBassNotes(chord).includes(chord.bass)
+    ? chord
+    : { ...chord, bass: chord.root };
 }

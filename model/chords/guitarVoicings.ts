@@ -71,16 +71,25 @@ function removeDuplicateShapes(shapes: GuitarShape[]): GuitarShape[] {
   return shapes.filter((_, index) => keys.indexOf(keys[index]) === index);
 }
 
-/** Returns the verified voicings of chord, easiest first. */
-export function createGuitarVoicings(chord: Chord): GuitarVoicing[] {
-  const shapes = findCandidateShapes(chord)
-    .map(shape => muteBelowBass(shape, chord.bass))
+function findVerifiedShapes(listedChord: Chord, bass: string): GuitarShape[] {
+  return findCandidateShapes(listedChord)
+    .map(shape => muteBelowBass(shape, bass))
     .filter(
       shape =>
         hasBassString(shape) &&
-        doesShapeSoundChord(shape, chord) &&
+        doesShapeSoundChord(shape, { ...listedChord, bass }) &&
         isShapePlayable(shape),
     );
+}
+
+/** Returns the verified voicings of chord, easiest first. */
+export function createGuitarVoicings(chord: Chord): GuitarVoicing[] {
+  const listedShapes = findVerifiedShapes(chord, chord.bass);
+  // An unlisted slash chord can be the upper strings of a shape of the plain chord.
+  const shapes =
+    listedShapes.length > 0
+      ? listedShapes
+      : findVerifiedShapes({ ...chord, bass: chord.root }, chord.bass);
   return removeDuplicateShapes(shapes)
     .sort((a, b) => calculateDifficulty(a) - calculateDifficulty(b))
     .slice(0, MAX_VOICING_COUNT)

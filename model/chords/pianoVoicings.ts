@@ -70,10 +70,10 @@ function getChordNotes(symbol: string): string[] {
   return (chord && arrangeNotes(chord)[0]) ?? [];
 }
 
-/** Lists the notes of symbol from the bass upward, as "B♭ D F". */
+/** Lists the notes of symbol from the bass upward, separated by en spaces. */
 export function formatChordNotes(symbol: string): string {
   const noteNames = new Set(getChordNotes(symbol).map(Note.pitchClass));
-  return [...noteNames].map(formatAccidentals).join(' ');
+  return [...noteNames].map(formatAccidentals).join('\u2002');
 }
 
 /** Returns the MIDI numbers of symbol from the bass upward, or none for an unknown symbol. */

@@ -4,6 +4,13 @@ import type { TimedChord } from './corrections';
 /** Where a chord lies relative to the playhead. */
 export type ChordTiming = 'past' | 'current' | 'upcoming';
 
+/** Where a chord lies relative to the loop. */
+export interface LoopMarks {
+  isInLoop: boolean;
+  isLoopStart: boolean;
+  isLoopEnd: boolean;
+}
+
 /** Returns the index of the first chord that starts after positionMs, or chords.length. */
 export function findNextChordIndex(
   chords: TimedChord[],
@@ -50,6 +57,17 @@ export function spanChords(first: LoopRange, second: LoopRange): LoopRange {
   };
 }
 
-export function isChordInRange(chord: TimedChord, range: LoopRange): boolean {
-  return chord.startMs < range.endMs && chord.endMs > range.startMs;
+export function getLoopMarks(
+  chord: TimedChord,
+  range: LoopRange | null,
+): LoopMarks {
+  const isInLoop =
+    range !== null &&
+    chord.startMs < range.endMs &&
+    chord.endMs > range.startMs;
+  return {
+    isInLoop,
+    isLoopStart: isInLoop && chord.startMs <= range.startMs,
+    isLoopEnd: isInLoop && chord.endMs >= range.endMs,
+  };
 }

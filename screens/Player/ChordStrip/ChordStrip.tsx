@@ -4,8 +4,10 @@ import styled from 'styled-components/native';
 import { useChart } from '../../../components/chords/useChart';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
-import { PANEL_RADIUS } from '../../../theme/metrics';
+import { useGetAnalysisQuery } from '../../../store/songFilesApi';
+import { MIN_TOUCH_SIZE, PANEL_RADIUS } from '../../../theme/metrics';
 import { Row, Text } from '../../../theme/primitives';
+import type { ColorName } from '../../../theme/themes';
 import { StripChords } from './StripChords';
 import { COMPACT_METRICS, REGULAR_METRICS } from './stripMetrics';
 
@@ -14,31 +16,42 @@ interface ChordStripProps {
   isCompact?: boolean;
 }
 
-/** The current chord and the next three. The whole strip opens the Chords screen. */
+function LinkLabel({ color }: { color: ColorName }): ReactElement {
+  return (
+    <Row>
+      <Text $variant="label" $color={color} allowFontScaling={false}>
+        Chords
+      </Text>
+      <Icon name="chevron-right" size={18} color={color} />
+    </Row>
+  );
+}
+
+/** The current chord and the next three, as a link to the Chords screen. Without chords, only the link. */
 export function ChordStrip({
   songId,
   isCompact = false,
-}: ChordStripProps): ReactElement | null {
+}: ChordStripProps): ReactElement {
   const navigation = useNavigation();
   const chart = useChart(songId);
-  if (chart === null || chart.chords.length === 0) {
-    return null;
-  }
+  const { isLoading } = useGetAnalysisQuery(songId);
+  const openChords = (): void => navigation.navigate('Chords', { songId });
   const { height } = isCompact ? COMPACT_METRICS : REGULAR_METRICS;
+  if (isLoading) {
+    return <Container style={{ height }} />;
+  }
+  if (chart === null || chart.chords.length === 0) {
+    return (
+      <PlainLink aria-label="Chords" onPress={openChords}>
+        <LinkLabel color="textSecondary" />
+      </PlainLink>
+    );
+  }
   return (
     <Container style={{ height }}>
       <StripChords chart={chart} isCompact={isCompact} />
-      <Link
-        aria-label="Chords"
-        $isCompact={isCompact}
-        onPress={() => navigation.navigate('Chords', { songId })}
-      >
-        <Row>
-          <Text $variant="label" $color="accent" allowFontScaling={false}>
-            Chords
-          </Text>
-          <Icon name="chevron-right" size={18} color="accent" />
-        </Row>
+      <Link aria-label="Chords" $isCompact={isCompact} onPress={openChords}>
+        <LinkLabel color="accent" />
         {chart.capoFret > 0 && (
           <CapoLabel
             $variant="caption"
@@ -67,6 +80,12 @@ const Link = styled(Touchable)<{ $isCompact: boolean }>`
   flex-direction: ${({ $isCompact }) =>
     $isCompact ? 'row-reverse' : 'column'};
   align-items: ${({ $isCompact }) => ($isCompact ? 'flex-start' : 'flex-end')};
+`;
+
+const PlainLink = styled(Touchable)`
+  align-self: flex-end;
+  justify-content: center;
+  height: ${MIN_TOUCH_SIZE}px;
 `;
 
 const CapoLabel = styled(Text)`
