@@ -56,7 +56,7 @@ def fetch_weight_file(weight_file: WeightFile, model_directory: Path) -> Path:
         )
     except (OSError, ValueError) as error:
         # Every retry would otherwise repeat pooch's "Downloading" line.
-        pooch.get_logger().setLevel("WARNING")
+        pooch.get_logger().disabled = True
         file_names = ", ".join(file.name for file in WEIGHT_FILES)
         raise ModelUnavailableError(
             f"Download of {weight_file.url} failed: put {file_names} in {model_directory} "
