@@ -27,8 +27,9 @@ class MonoSignal:
         """Return the number of frames if frame i is centred on sample i * hop_length."""
         return int(self.duration_seconds * SAMPLE_RATE) // hop_length + 1
 
-    def read_samples(self, start: int, stop: int) -> FloatArray:
-        """Return samples [start, stop). Indices outside the files read as zeros."""
+    def read_frames(self, window: range, hop_length: int, margin: int = 0) -> FloatArray:
+        """Return the samples of window and of margin frames either side, zero outside the files."""
+        start, stop = (window.start - margin) * hop_length, (window.stop + margin) * hop_length
         rate_ratio = self._file_sample_rate / SAMPLE_RATE
         file_start = round(start * rate_ratio)
         total = np.zeros(round((stop - start + 1) * rate_ratio) + 1, dtype=np.float32)

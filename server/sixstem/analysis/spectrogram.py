@@ -1,4 +1,4 @@
-"""A picture of the whole song with time from left to right and pitch from bottom to top."""
+"""An image of the whole song, with time from left to right and pitch from bottom to top."""
 
 import math
 from functools import partial
@@ -7,46 +7,42 @@ import librosa
 import numpy as np
 from PIL import Image, ImageColor
 
+from sixstem.analysis.constant_q import BIN_COUNT, BINS_PER_OCTAVE, calculate_cqt
 from sixstem.analysis.signals import SAMPLE_RATE, FloatArray, MonoSignal
-from sixstem.analysis.windows import WindowRunner, split_frames
+from sixstem.analysis.windows import WindowRunner, split_range
 
 # The largest texture that every phone can display.
 MAX_WIDTH = 4096
-ROWS_PER_OCTAVE = 36
-HEIGHT = 7 * ROWS_PER_OCTAVE
-MIN_FREQUENCY_HZ = 32.703  # C1
 
-_MIN_HOP_LENGTH = 256
-_WINDOW_SAMPLES = 30 * SAMPLE_RATE
-_DYNAMIC_RANGE_DB = 42
-_SILENCE_MAGNITUDE = 1e-3
-_COLORS = ("#08090A", "#1B1740", "#4B2E9E", "#B04BB0", "#FF7FA8", "#FFB56E", "#FFF4D6")
+# The transform halves the hop length once per octave.
+_HOP_LENGTH_STEP = 128
+_WINDOW_SAMPLES = 60 * SAMPLE_RATE
+
+# Offsets the falling spectrum of music, so that the melody is as visible as the bass.
+_TILT_DB_PER_OCTAVE = 4
+_DYNAMIC_RANGE_DB = 36
+_BRIGHTEST_PERCENTILE = 99.9
+_MIN_REFERENCE_MAGNITUDE = 0.01
+_COLORS = ("#08090A", "#16123A", "#43288F", "#A445AE", "#FF7FA8", "#FFB56E", "#FFF4D6")
 
 
 def render_spectrogram(signal: MonoSignal) -> Image.Image:
-    samples_per_column = signal.duration_seconds * SAMPLE_RATE / MAX_WIDTH
-    hop_length = (int(samples_per_column) // _MIN_HOP_LENGTH + 1) * _MIN_HOP_LENGTH
-    windows = split_frames(signal.count_frames(hop_length), _WINDOW_SAMPLES // hop_length, 0)
-    magnitudes = WindowRunner().map_windows(partial(_calculate_cqt, signal, hop_length), windows)
-    magnitudes *= 2 ** (0.6 * np.arange(HEIGHT) / ROWS_PER_OCTAVE)
-    reference = max(float(np.percentile(magnitudes, 99.9)), _SILENCE_MAGNITUDE)
-    decibels = librosa.amplitude_to_db(magnitudes, ref=reference, amin=1e-9, top_db=None)
+    """Return a palette image with one row per constant-Q bin and at most MAX_WIDTH columns."""
+    hop_length = _HOP_LENGTH_STEP * math.ceil(signal.count_frames(_HOP_LENGTH_STEP) / MAX_WIDTH)
+    magnitudes = WindowRunner().map_windows(
+        partial(calculate_cqt, signal, hop_length=hop_length),
+        split_range(signal.count_frames(hop_length), _WINDOW_SAMPLES // hop_length),
+    )
+    octaves = np.arange(BIN_COUNT) / BINS_PER_OCTAVE
+    magnitudes *= librosa.db_to_amplitude(_TILT_DB_PER_OCTAVE * octaves)
+    brightest_magnitude = float(np.percentile(magnitudes, _BRIGHTEST_PERCENTILE))
+    reference = max(brightest_magnitude, _MIN_REFERENCE_MAGNITUDE)
+    decibels = librosa.amplitude_to_db(magnitudes, ref=reference, top_db=None)
     return _create_image(np.clip(1 + decibels / _DYNAMIC_RANGE_DB, 0, 1))
 
 
 def render_empty_spectrogram() -> Image.Image:
-    return _create_image(np.zeros((1, HEIGHT)))
-
-
-def _calculate_cqt(signal: MonoSignal, hop_length: int, window: range) -> FloatArray:
-    margin = math.ceil(1.5 * SAMPLE_RATE / hop_length)
-    samples = signal.read_samples(
-        (window.start - margin) * hop_length, (window.stop + margin) * hop_length
-    )
-    cqt = librosa.cqt(
-        samples, hop_length=hop_length, n_bins=HEIGHT, bins_per_octave=ROWS_PER_OCTAVE
-    )
-    return np.abs(cqt.T[margin : margin + len(window)])
+    return _create_image(np.zeros((1, BIN_COUNT)))
 
 
 def _create_image(levels: FloatArray) -> Image.Image:

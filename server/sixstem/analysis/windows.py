@@ -17,9 +17,9 @@ def ignore_progress(fraction: float) -> None:
     """The default FractionCallback."""
 
 
-def split_frames(frame_count: int, max_length: int, overlap_length: int) -> list[range]:
-    """Cover frame_count frames with the fewest windows, of equal length within one frame."""
-    stride_total = frame_count - overlap_length
+def split_range(total_length: int, max_length: int, overlap_length: int = 0) -> list[range]:
+    """Cover range(total_length) with the fewest windows. Their lengths differ by at most 1."""
+    stride_total = total_length - overlap_length
     window_count = max(1, math.ceil(stride_total / (max_length - overlap_length)))
     starts = [index * stride_total // window_count for index in range(window_count + 1)]
     return [range(start, next_start + overlap_length) for start, next_start in pairwise(starts)]

@@ -21,7 +21,7 @@ def create_chord_event(segment: ChordSegment, key: Key) -> ChordEvent:
     """Name the chord by the spelling whose notes are nearest to key on the line of fifths."""
     chord = segment.chord
     scale_center = _get_tonic_fifths(key) + _SCALE_CENTER_FIFTHS[key.mode]
-    triad_center = fmean(DEGREE_FIFTHS[degree] for degree in chord.quality.degrees[:3])
+    triad_center = fmean(chord.quality.triad_fifths)
     root_fifths = min(
         _list_spellings(chord.root_pitch_class, _PRINTABLE_FIFTHS),
         key=lambda fifths: abs(fifths + triad_center - scale_center),
@@ -29,8 +29,8 @@ def create_chord_event(segment: ChordSegment, key: Key) -> ChordEvent:
     root = _format_note(root_fifths)
     bass = _format_note(root_fifths + DEGREE_FIFTHS[chord.bass_degree])
     return ChordEvent(
-        start_ms=round(segment.start_seconds * 1000),
-        end_ms=round(segment.end_seconds * 1000),
+        start_ms=segment.start_ms,
+        end_ms=segment.end_ms,
         symbol=root + chord.quality.suffix + ("" if bass == root else f"/{bass}"),
         root=root,
         quality=chord.quality.shorthand,

@@ -31,12 +31,12 @@ def fit_grid(beat_times: FloatArray) -> Grid:
     """
     period, offset = _find_spectral_peak(beat_times)
     beat_numbers = np.round((beat_times - offset) / period)
-    period, offset = least_squares(
-        lambda grid: grid[0] * beat_numbers + grid[1] - beat_times,
-        x0=[period, offset],
-        loss="arctan",
-        f_scale=_INLIER_SECONDS,
-    ).x
+
+    def calculate_errors(coefficients: FloatArray) -> FloatArray:
+        return np.polyval(coefficients, beat_numbers) - beat_times
+
+    fit = least_squares(calculate_errors, [period, offset], loss="arctan", f_scale=_INLIER_SECONDS)
+    period, offset = fit.x
     offset += beat_numbers[0] * period
     if offset < -_MAX_DELAY_SECONDS:
         offset %= period

@@ -5,21 +5,27 @@ from pathlib import Path
 
 import numpy as np
 import onnxruntime
+from scipy.ndimage import maximum_filter1d
 from scipy.special import expit
 
 from sixstem.analysis.signals import SAMPLE_RATE, FloatArray, MonoSignal
-from sixstem.analysis.windows import WindowRunner, split_frames
+from sixstem.analysis.windows import WindowRunner, split_range
 from sixstem.weights import BEAT_WEIGHTS, MEL_WEIGHTS, fetch_weight_file
 
 FRAME_RATE = 50
+# The network was trained to peak within this distance of a beat.
+PEAK_RADIUS_FRAMES = 3
 
 _HOP_LENGTH = SAMPLE_RATE // FRAME_RATE
-# Attention is quadratic in the window length: the 1,500 frames used in training need more than
-# twice the time and over 1 GB per thread.
+# Attention is quadratic in the window length: the 1,500 frames used in training need about 1 GB
+# per thread, and are no more accurate.
 _WINDOW_FRAMES = 750
 _OVERLAP_FRAMES = 50
 # Covers half of the 1,024-sample FFT, so that no retained frame contains reflected samples.
 _MARGIN_FRAMES = 2
+# About -80 dBFS on the log1p scale of the mel spectrogram.
+_SILENCE_LEVEL = 0.5
+_SILENCE_LOGIT = -10
 
 
 class BeatNetwork:
@@ -29,18 +35,17 @@ class BeatNetwork:
 
     def predict_probabilities(self, signal: MonoSignal, runner: WindowRunner) -> FloatArray:
         """Return the (frame, 2) probabilities of a beat and of a downbeat, at FRAME_RATE."""
-        windows = split_frames(signal.count_frames(_HOP_LENGTH), _WINDOW_FRAMES, _OVERLAP_FRAMES)
+        windows = split_range(signal.count_frames(_HOP_LENGTH), _WINDOW_FRAMES, _OVERLAP_FRAMES)
         return expit(runner.map_windows(partial(self._predict_logits, signal), windows))
 
     def _predict_logits(self, signal: MonoSignal, window: range) -> FloatArray:
-        samples = signal.read_samples(
-            (window.start - _MARGIN_FRAMES) * _HOP_LENGTH,
-            (window.stop + _MARGIN_FRAMES) * _HOP_LENGTH,
-        )
+        samples = signal.read_frames(window, _HOP_LENGTH, _MARGIN_FRAMES)
         (spectrogram,) = self._mel_session.run(None, {"audio_pcm": samples[np.newaxis]})
         spectrogram = spectrogram[:, _MARGIN_FRAMES : _MARGIN_FRAMES + len(window)]
         logits = self._beat_session.run(["beat", "downbeat"], {"spectrogram": spectrogram})
-        return np.concatenate(logits).T
+        # The network extrapolates the pulse into silence, such as that before the first note.
+        levels = maximum_filter1d(spectrogram[0].max(axis=1), 2 * PEAK_RADIUS_FRAMES + 1)
+        return np.where(levels > _SILENCE_LEVEL, np.concatenate(logits), _SILENCE_LOGIT).T
 
 
 def _create_session(model_path: Path) -> onnxruntime.InferenceSession:
