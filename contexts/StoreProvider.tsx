@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { Provider } from 'react-redux';
+import { deleteExpiredExports } from '../store/exports/exportStorage';
 import { type AppStore, loadStore } from '../store/loadStore';
 import { startSongWorkflow } from '../store/workflow/startSongWorkflow';
 import { useServices } from './ServicesContext';
@@ -22,6 +23,11 @@ export function StoreProvider({
   }, [services, showBoundary]);
 
   useEffect(() => store?.dispatch(startSongWorkflow(store.subscribe)), [store]);
+
+  useEffect(() => {
+    // A failed cleanup is repeated before the next export.
+    store?.dispatch(deleteExpiredExports()).catch(() => {});
+  }, [store]);
 
   return store && <Provider store={store}>{children}</Provider>;
 }
