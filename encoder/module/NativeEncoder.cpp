@@ -13,24 +13,37 @@ sixstem::EncodeRequest convertRequest(const JsRequest& request) {
   return {inputs, request.outputPath, request.mp3BitrateKbps};
 }
 
+void resolvePromise(TaskPromise promise,
+                    const std::optional<sixstem::EncoderError>& error) {
+  if (error) {
+    promise.resolve(JsFailure{error->code, error->what()});
+  } else {
+    promise.resolve(std::nullopt);
+  }
+}
+
 }  // namespace
 
 NativeEncoder::NativeEncoder(std::shared_ptr<CallInvoker> jsInvoker)
     : NativeEncoderCxxSpec(std::move(jsInvoker)) {}
 
-AsyncPromise<std::optional<JsFailure>> NativeEncoder::startTask(
-    jsi::Runtime& runtime, int taskId, JsRequest request,
-    AsyncCallback<double> onProgress) {
-  AsyncPromise<std::optional<JsFailure>> promise(runtime, jsInvoker_);
-  auto onCompletion =
-      [promise](std::optional<sixstem::EncoderError> error) mutable {
-        if (error) {
-          promise.resolve(JsFailure{error->code, error->what()});
-        } else {
-          promise.resolve(std::nullopt);
-        }
-      };
-  tasks_.startTask(taskId, convertRequest(request), onProgress, onCompletion);
+TaskPromise NativeEncoder::startTask(jsi::Runtime& runtime, int taskId,
+                                     JsRequest request,
+                                     AsyncCallback<double> onProgress) {
+  TaskPromise promise(runtime, jsInvoker_);
+  // onProgress and promise can release JavaScript values when they are called,
+  // so the task's thread only schedules those calls on the JavaScript thread.
+  const auto scheduleProgress = [invoker = jsInvoker_,
+                                 onProgress](double fraction) {
+    invoker->invokeAsync([=](jsi::Runtime&) { onProgress(fraction); });
+  };
+  const auto scheduleResult = [invoker = jsInvoker_, promise](
+                                  std::optional<sixstem::EncoderError> error) {
+    invoker->invokeAsync(
+        [=](jsi::Runtime&) { resolvePromise(promise, error); });
+  };
+  tasks_.startTask(taskId, convertRequest(request), scheduleProgress,
+                   scheduleResult);
   return promise;
 }
 

@@ -15,6 +15,7 @@ using JsInput = NativeEncoderInput<std::string, double>;
 using JsRequest =
     NativeEncoderRequest<std::vector<JsInput>, std::string, std::optional<int>>;
 using JsFailure = NativeEncoderFailure<std::string, std::string>;
+using TaskPromise = AsyncPromise<std::optional<JsFailure>>;
 
 template <>
 struct Bridging<JsInput> : NativeEncoderInputBridging<JsInput> {};
@@ -28,9 +29,8 @@ class NativeEncoder : public NativeEncoderCxxSpec<NativeEncoder> {
  public:
   explicit NativeEncoder(std::shared_ptr<CallInvoker> jsInvoker);
 
-  AsyncPromise<std::optional<JsFailure>> startTask(
-      jsi::Runtime& runtime, int taskId, JsRequest request,
-      AsyncCallback<double> onProgress);
+  TaskPromise startTask(jsi::Runtime& runtime, int taskId, JsRequest request,
+                        AsyncCallback<double> onProgress);
   void cancelTask(jsi::Runtime& runtime, int taskId);
 
  private:

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import type { ExportJob } from '../../model/exportJob';
+import type { ExportJob, ExportSelection } from '../../model/exportJob';
 import { formatBytes } from '../../model/format';
-import { NumericText } from '../../theme/primitives';
+import { ExportSummary } from './ExportSummary';
 import { ERROR_TEXTS, formatFileCount } from './exportText';
 import type { ExportSize } from './useExportSize';
 
 interface ExportActionProps {
   /** null, done or failed. */
   job: ExportJob | null;
-  fileCount: number;
+  selection: ExportSelection;
   size: ExportSize;
   onExport: () => void;
 }
@@ -18,10 +18,11 @@ interface ExportActionProps {
 /** The main button, below a summary of the selection or the reason why it cannot be exported. */
 export function ExportAction({
   job,
-  fileCount,
+  selection: { items, format },
   size,
   onExport,
 }: ExportActionProps): ReactElement {
+  const fileCountText = formatFileCount(items.length);
   if (job?.errorCode) {
     return (
       <>
@@ -37,20 +38,21 @@ export function ExportAction({
   if (job?.status === 'done') {
     return (
       <>
-        <NumericText
-          aria-live="polite"
-          $variant="label"
-          $color="accent"
-          $centered
-        >
-          {formatFileCount(fileCount)} ready
-        </NumericText>
+        <ExportSummary
+          format={format}
+          text={`${fileCountText} ready`}
+          color="accent"
+        />
         <Button label="Share" icon="export-variant" onPress={onExport} />
       </>
     );
   }
+  const isEmpty = items.length === 0;
   const isStorageLow = size.missingBytes > 0;
-  const estimate = formatBytes(size.estimatedBytes);
+  const missingText = formatBytes(size.missingBytes);
+  const summary = isEmpty
+    ? 'Choose what to export'
+    : `${fileCountText} · about ${formatBytes(size.estimatedBytes)}`;
   return (
     <>
       {isStorageLow ? (
@@ -58,26 +60,15 @@ export function ExportAction({
           tone="warning"
           icon="harddisk"
           title="Not enough space"
-          message={`Free up ${formatBytes(
-            size.missingBytes,
-          )}, or choose fewer files.`}
+          message={`Free up ${missingText}, or choose fewer files.`}
         />
       ) : (
-        <NumericText
-          aria-live="polite"
-          $variant="detail"
-          $color="textSecondary"
-          $centered
-        >
-          {fileCount === 0
-            ? 'Choose what to export'
-            : `${formatFileCount(fileCount)} · about ${estimate}`}
-        </NumericText>
+        <ExportSummary format={format} text={summary} />
       )}
       <Button
         label="Export"
         icon="export-variant"
-        disabled={fileCount === 0 || isStorageLow}
+        disabled={isEmpty || isStorageLow}
         onPress={onExport}
       />
     </>

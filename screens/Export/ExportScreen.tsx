@@ -13,11 +13,10 @@ import { useAppSelector } from '../../store/hooks';
 import { selectMix } from '../../store/mixesSlice';
 import { selectSong } from '../../store/songs/songsSlice';
 import { SCREEN_MARGIN } from '../../theme/metrics';
-import { Screen, Text } from '../../theme/primitives';
+import { Screen } from '../../theme/primitives';
 import type { ScreenProps } from '../routes';
 import { ExportAction } from './ExportAction';
 import { ExportProgress } from './ExportProgress';
-import { FORMAT_HINTS } from './exportText';
 import { ItemList } from './ItemList';
 import { useExportJob } from './useExportJob';
 import { useExportSize } from './useExportSize';
@@ -57,12 +56,9 @@ function ExportForm({ song }: { song: Song }): ReactElement {
               value={selection.format}
               onChange={format => changeSelection({ format })}
             />
-            <Text $variant="detail" $color="textSecondary" $centered>
-              {FORMAT_HINTS[selection.format]}
-            </Text>
             <ExportAction
               job={job}
-              fileCount={selection.items.length}
+              selection={selection}
               size={size}
               onExport={() => exportFiles(selection)}
             />
@@ -84,7 +80,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
 }
 
 const Footer = styled.View`
-  gap: 8px;
+  gap: 10px;
   padding: 12px ${SCREEN_MARGIN}px 8px;
   border-top-width: 1px;
   border-top-color: ${({ theme }) => theme.colors.border};

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -10,9 +10,13 @@ import {
   setItemsSelected,
 } from '../../model/exportJob';
 import type { MixState } from '../../model/mix';
+import { isStemSilent } from '../../model/silence';
 import type { Song } from '../../model/song';
 import { STEM_KINDS, STEM_LABELS } from '../../model/stem';
-import { useGetAnalysisQuery } from '../../store/songFilesApi';
+import {
+  useGetAnalysisQuery,
+  useGetWaveformsQuery,
+} from '../../store/songFilesApi';
 import {
   Column,
   Fill,
@@ -42,6 +46,14 @@ export function ItemList({
   onChange,
 }: ItemListProps): ReactElement {
   const { data: analysis } = useGetAnalysisQuery(song.id);
+  const { data: waveforms } = useGetWaveformsQuery(song.id);
+  const silentStems = useMemo(
+    () =>
+      STEM_KINDS.filter(
+        kind => waveforms && isStemSilent(waveforms.stems[kind]),
+      ),
+    [waveforms],
+  );
   const isMixAudible = findMixedStems(mix).length > 0;
   const hasAllStems = STEM_KINDS.every(kind => items.includes(kind));
   const hasTempo = song.bpm !== null;
@@ -98,6 +110,9 @@ export function ItemList({
               key={kind}
               icon={<StemIcon kind={kind} />}
               label={STEM_LABELS[kind]}
+              description={
+                silentStems.includes(kind) ? 'Not in this song' : undefined
+              }
               {...getCheckboxProps(kind)}
             />
           ))}

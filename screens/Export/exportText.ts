@@ -6,9 +6,9 @@ import type { ExportFormat } from '../../model/settings';
 import { STEM_KINDS, type StemKind } from '../../model/stem';
 
 export const FORMAT_HINTS: Record<ExportFormat, string> = {
-  wav: 'Lossless. The best choice for music software.',
-  mp3_320: 'High quality, at about a quarter of the size.',
-  mp3_192: 'Smallest files. Choose WAV for music software.',
+  wav: 'Lossless, for editing',
+  mp3_320: 'High quality',
+  mp3_192: 'Smallest files',
 };
 
 export const ERROR_TEXTS: Record<
@@ -17,7 +17,7 @@ export const ERROR_TEXTS: Record<
 > = {
   unreadable_stem: {
     title: 'A stem could not be read',
-    message: 'If this happens again, import the song again.',
+    message: 'Retry, or import the song again.',
   },
   storage_full: {
     title: 'Your phone ran out of space',

@@ -1,5 +1,9 @@
 import { createExportFileName } from '../../model/exportFileName';
-import type { ExportErrorCode, ExportJob } from '../../model/exportJob';
+import type {
+  ExportErrorCode,
+  ExportItem,
+  ExportJob,
+} from '../../model/exportJob';
 import { getExportDirectory } from '../../model/exportPaths';
 import { calculateExportSpaceBytes } from '../../model/exportSize';
 import { EncoderError } from '../../services/Encoder';
@@ -15,6 +19,26 @@ export function getExportErrorCode(error: unknown): ExportErrorCode {
     return 'storage_full';
   }
   return encoderCode === 'invalid_input' ? 'unreadable_stem' : 'render_failed';
+}
+
+/** Combines the progress of items, and calls onProgress once for each new percentage. */
+function createProgressReporter(
+  items: ExportItem[],
+  onProgress: (percent: number) => void,
+): (itemIndex: number, fraction: number) => void {
+  // The MIDI file takes no measurable time and reports no progress.
+  const audioItemCount = items.filter(item => item !== 'midi').length;
+  const fractions = items.map(() => 0);
+  let reportedPercent = 0;
+  return (itemIndex, fraction) => {
+    fractions[itemIndex] = fraction;
+    const total = fractions.reduce((sum, value) => sum + value);
+    const percent = Math.floor((100 * total) / audioItemCount);
+    if (percent > reportedPercent) {
+      reportedPercent = percent;
+      onProgress(percent);
+    }
+  };
 }
 
 /**
@@ -33,9 +57,7 @@ export function renderExport(
     const directory = getExportDirectory(job, Date.now());
     await dispatch(freeExportSpace(calculateExportSpaceBytes(song, job)));
 
-    // The MIDI file takes no measurable time and reports no progress.
-    const audioItemCount = items.filter(item => item !== 'midi').length;
-    const fractions = items.map(() => 0);
+    const reportProgress = createProgressReporter(items, onProgress);
     const renderings = items.map(async (item, index) => {
       const fileName = createExportFileName(song, mix, item, format);
       const outputPath = `${directory}/${fileName}`;
@@ -44,11 +66,7 @@ export function renderExport(
           outputPath,
           format,
           signal: controller.signal,
-          onProgress(fraction) {
-            fractions[index] = fraction;
-            const total = fractions.reduce((sum, value) => sum + value);
-            onProgress(Math.floor((100 * total) / audioItemCount));
-          },
+          onProgress: fraction => reportProgress(index, fraction),
         }),
       );
       return outputPath;

@@ -34,15 +34,15 @@ describe('createExportFileName', () => {
   });
 
   it.each([
-    ['AC/DC \\ live', 'AC-DC - live'],
-    ['../../songs', 'songs'],
-    ['Why? "Part 2": <demo>*', 'Why Part 2 demo'],
-    ['Line\nbreak\u0000', 'Line break'],
-    ['Reversed\u202Evaw', 'Reversed vaw'],
-    ['Lone \uD83C surrogate', 'Lone surrogate'],
-    ["Don't 🎸 100% #1 港", "Don't 🎸 100% #1 港"],
-    ['???', 'Song'],
-  ])('converts the title %j to %j', (title, expectedTitle) => {
+    ['slashes', 'AC/DC \\ live', 'AC-DC - live'],
+    ['a relative path', '../../songs', 'songs'],
+    ['reserved characters', 'Why? "Part 2": <demo>*', 'Why Part 2 demo'],
+    ['control characters', 'Line\nbreak\u0000', 'Line break'],
+    ['a direction override', 'Reversed\u202Evaw', 'Reversed vaw'],
+    ['a lone surrogate', 'Lone \uD83C surrogate', 'Lone surrogate'],
+    ['emoji and punctuation', "Don't 🎸 100% #1 港", "Don't 🎸 100% #1 港"],
+    ['no usable character', '???', 'Song'],
+  ])('handles a title with %s', (_, title, expectedTitle) => {
     expect(createVocalsName(title)).toBe(`${expectedTitle} - Vocals.wav`);
   });
 

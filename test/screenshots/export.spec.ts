@@ -37,15 +37,19 @@ test('export progress', async ({ phone, page }) => {
   await phone.captureScreen('export-rendering');
 });
 
-test('export failure', async ({ phone, page }) => {
-  await openExport(phone, page, { mix: { solo: 'vocals' } });
-  await page.evaluate(
-    path => window.preview.services.documentFiles.deletePath(path),
-    getStemPath('song-1', 'vocals'),
-  );
-  await phone.pressButton('Export');
-  await expect(page.getByText('A stem could not be read')).toBeVisible();
-  await phone.captureScreen('export-failed');
+test.describe('with a deleted stem file', () => {
+  test.use({ expectedConsolePattern: /ERR_FILE_NOT_FOUND/ });
+
+  test('export failure', async ({ phone, page }) => {
+    await openExport(phone, page, { mix: { solo: 'vocals' } });
+    await page.evaluate(
+      path => window.preview.services.documentFiles.deletePath(path),
+      getStemPath('song-1', 'vocals'),
+    );
+    await phone.pressButton('Export');
+    await expect(page.getByText('A stem could not be read')).toBeVisible();
+    await phone.captureScreen('export-failed');
+  });
 });
 
 test('export with low storage', async ({ phone, page }) => {
@@ -65,12 +69,13 @@ test('export of a song with a long title and no tempo', async ({
       bpm: null,
       beatOffsetMs: null,
     },
+    silentStems: ['other'],
     mix: {
       mutes: ['vocals', 'guitar', 'piano'],
       masterVolume: 80,
       speed: 0.75,
     },
   });
-  await page.getByText('MIDI file').scrollIntoViewIfNeeded();
+  await page.getByText('MIDI file').evaluate(row => row.scrollIntoView());
   await phone.captureScreen('export-no-tempo');
 });

@@ -70,6 +70,13 @@ describe('the export selection', () => {
     expect(await screen.findByText('1 file · about 0.2 KB')).toBeOnTheScreen();
   });
 
+  it('marks a silent stem', async () => {
+    await openExportScreen({ silentStems: ['piano'] });
+    expect(screen.getByRole('checkbox', { name: 'Piano' })).toHaveTextContent(
+      /Not in this song/,
+    );
+  });
+
   it('does not offer a silent mix', async () => {
     await openExportScreen({ mix: { mutes: [...STEM_KINDS] } });
     expect(screen.queryByRole('checkbox', { name: 'Current mix' })).toBeNull();
