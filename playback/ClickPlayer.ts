@@ -10,7 +10,6 @@ export interface ClickSource {
 
 /** Renders a click track and mounts a player for it. The cache holds one file at a time. */
 export class ClickPlayer {
-  private player: TrackPlayer | null = null;
   private file: { key: string; path: string } | null = null;
   private lastFileOperation: Promise<unknown> = Promise.resolve();
 
@@ -28,12 +27,14 @@ export class ClickPlayer {
     );
   }
 
-  /** Replaces the player. Resolves with null if rendering or loading fails, or signal aborts. */
+  /**
+   * Resolves with a loaded player, which stays mounted until signal aborts. Resolves with null if
+   * rendering or loading fails, or if signal aborts first.
+   */
   async loadPlayer(
     source: ClickSource,
     signal: AbortSignal,
   ): Promise<TrackPlayer | null> {
-    this.unloadPlayer();
     const uri = await this.enqueueFileOperation(async () =>
       signal.aborted ? null : this.prepareFile(source),
     );
@@ -42,16 +43,9 @@ export class ClickPlayer {
     }
     const { track, onFailure } = this;
     const player = new TrackPlayer(track, uri, { onFailure });
-    this.player = player;
+    signal.addEventListener('abort', () => this.context.unmountPlayer(player));
     const isLoaded = await this.context.mountPlayer(player);
     return isLoaded && !signal.aborted ? player : null;
-  }
-
-  unloadPlayer(): void {
-    if (this.player !== null) {
-      this.context.unmountPlayer(this.player);
-      this.player = null;
-    }
   }
 
   /** Returns the URI of source's file, which is rendered unless it is still in the cache. */
@@ -65,7 +59,10 @@ export class ClickPlayer {
       const path = `${directory}/${createUuid()}.wav`;
       this.file = null;
       await cacheFiles.deletePath(directory);
-      await writeFile(path);
+      await writeFile(path).catch(async error => {
+        await cacheFiles.deletePath(path);
+        throw error;
+      });
       this.file = { key, path };
     }
     return cacheFiles.getUri(this.file.path);

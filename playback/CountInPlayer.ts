@@ -57,7 +57,6 @@ export class CountInPlayer {
       return;
     }
     const plan = planCountIn(grid, positionMs, mix.countInBarCount, mix.speed);
-    signal.addEventListener('abort', () => this.clickPlayer.unloadPlayer());
     const player = await this.clickPlayer.loadPlayer(
       {
         key: JSON.stringify(plan),

@@ -1,6 +1,6 @@
 import { calculateMedian } from '../model/statistics';
 
-export const MAX_DRIFT_MS = 10;
+const MAX_DRIFT_MS = 10;
 
 /** Android refreshes a position about every 10 ms, so one sample proves nothing. */
 const WINDOW_SAMPLE_COUNT = 7;

@@ -8,7 +8,7 @@ const CHANNEL_COUNT = 1;
 /** Keeps a song-length click track in the PlayerGroup while the mix has the metronome on. */
 export class Metronome {
   private readonly clickPlayer: ClickPlayer;
-  private loading = new AbortController();
+  private trackLifetime = new AbortController();
   /** The settings of the current click track; null while the metronome is off. */
   private key: string | null = null;
 
@@ -32,9 +32,8 @@ export class Metronome {
       return;
     }
     this.key = key;
-    this.loading.abort();
+    this.trackLifetime.abort();
     this.group.removePlayer('metronome');
-    this.clickPlayer.unloadPlayer();
     this.context.updateState({ metronomeStatus: key ? 'loading' : 'off' });
     if (key !== null) {
       this.loadClickTrack(key);
@@ -43,8 +42,8 @@ export class Metronome {
 
   private async loadClickTrack(key: string): Promise<void> {
     const { song, store } = this.context;
-    this.loading = new AbortController();
-    const { signal } = this.loading;
+    this.trackLifetime = new AbortController();
+    const { signal } = this.trackLifetime;
     const writeFile = (path: string): Promise<void> =>
       store.dispatch(writeSongClickTrack(song.id, path, CHANNEL_COUNT));
     const player = await this.clickPlayer.loadPlayer(

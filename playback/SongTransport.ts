@@ -38,7 +38,7 @@ export class SongTransport {
     this.synchronizePlayers();
   }
 
-  /** Stops the players for good, and saves the position. */
+  /** Stops the players permanently, and saves the position. */
   disable(): void {
     this.isEnabled = false;
     this.pause();

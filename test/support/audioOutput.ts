@@ -15,60 +15,42 @@ export const AUDIO_CAPTURE_OPTIONS = {
   },
 };
 
-const RECORDER_MODULE = `
-  registerProcessor('recorder', class extends AudioWorkletProcessor {
-    samples = [];
-    constructor({ processorOptions }) {
-      super();
-      this.sampleCount = processorOptions.sampleCount;
-    }
-    process([[channel = []]]) {
-      this.samples.push(...channel);
-      if (this.samples.length >= this.sampleCount) {
-        this.port.postMessage(this.samples);
-      }
-      return this.samples.length < this.sampleCount;
-    }
-  });
-`;
+declare const MediaStreamTrackProcessor: new (options: {
+  track: MediaStreamTrack;
+  maxBufferSize: number;
+}) => { readable: ReadableStream<AudioData> };
 
-/** Records, in mono, what the page sends to Chromium's audio output during the next durationMs. */
+/** Records the left channel of what the page sends to Chromium's audio output for durationMs. */
 export function recordAudioOutput(
   page: Page,
   durationMs: number,
 ): Promise<Recording> {
-  return page.evaluate(
-    async request => {
-      const stream = await navigator.mediaDevices.getDisplayMedia({
-        preferCurrentTab: true,
-        audio: {
-          autoGainControl: false,
-          echoCancellation: false,
-          noiseSuppression: false,
-        },
-      } as DisplayMediaStreamOptions);
-      stream.getVideoTracks().forEach(track => track.stop());
-      const context = new AudioContext({ latencyHint: 'playback' });
-      const { sampleRate } = context;
-      await context.audioWorklet.addModule(
-        `data:text/javascript,${encodeURIComponent(request.module)}`,
-      );
-      const recorder = new AudioWorkletNode(context, 'recorder', {
-        channelCount: 1,
-        channelCountMode: 'explicit',
-        numberOfOutputs: 0,
-        processorOptions: {
-          sampleCount: (request.durationMs * sampleRate) / 1000,
-        },
-      });
-      context.createMediaStreamSource(stream).connect(recorder);
-      const samples = await new Promise<number[]>(resolve => {
-        recorder.port.onmessage = event => resolve(event.data);
-      });
-      stream.getTracks().forEach(track => track.stop());
-      await context.close();
-      return { samples, sampleRate };
-    },
-    { durationMs, module: RECORDER_MODULE },
-  );
+  return page.evaluate(async durationSeconds => {
+    const stream = await navigator.mediaDevices.getDisplayMedia({
+      preferCurrentTab: true,
+      audio: {
+        autoGainControl: false,
+        echoCancellation: false,
+        noiseSuppression: false,
+      },
+    } as DisplayMediaStreamOptions);
+    stream.getVideoTracks()[0].stop();
+    const [track] = stream.getAudioTracks();
+    const reader = new MediaStreamTrackProcessor({
+      track,
+      maxBufferSize: 1000,
+    }).readable.getReader();
+    const samples: number[] = [];
+    let sampleRate: number;
+    do {
+      const block = (await reader.read()).value!;
+      const channel = new Float32Array(block.numberOfFrames);
+      block.copyTo(channel, { planeIndex: 0, format: 'f32-planar' });
+      samples.push(...channel);
+      sampleRate = block.sampleRate;
+      block.close();
+    } while (samples.length < durationSeconds * sampleRate);
+    track.stop();
+    return { samples, sampleRate };
+  }, durationMs / 1000);
 }
