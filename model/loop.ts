@@ -89,7 +89,9 @@ export function markLoopEdge(
 ): LoopRange {
   const keepsOtherEdge =
     range !== null &&
-    (edge === 'startMs' ? timeMs < range.endMs : timeMs >= range.startMs);
+    (edge === 'startMs'
+      ? timeMs <= range.endMs - MIN_LOOP_DURATION_MS
+      : timeMs >= range.startMs);
   return moveLoopEdge(
     keepsOtherEdge ? range : { startMs: 0, endMs: constraints.durationMs },
     edge,

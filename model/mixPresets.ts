@@ -1,5 +1,5 @@
 import { DEFAULT_MIX, getAudibleVolume, type StemBalance } from './mix';
-import { STEM_KINDS, type StemKind } from './stem';
+import { STEM_KINDS } from './stem';
 
 export interface MixPreset {
   name: string;

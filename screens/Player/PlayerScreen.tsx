@@ -63,7 +63,7 @@ export function PlayerScreen({
           />
         }
       />
-      <Timeline song={song} height={isCompact ? 44 : 64} />
+      <Timeline song={song} height={isCompact ? 48 : 68} />
       <StripSlot>
         <ChordStrip songId={songId} isCompact={isCompact} />
       </StripSlot>

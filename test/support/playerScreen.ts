@@ -4,6 +4,11 @@ import { renderAppWithOpenSong } from './renderApp';
 
 type Tool = 'Loop' | 'Metronome' | 'Mix' | 'Master';
 
+export const NO_TEMPO_SONG: SongSeed = {
+  song: { bpm: null, beatOffsetMs: null },
+  analysis: { beatTimesMs: [], downbeatTimesMs: [] },
+};
+
 /** Opens a song in the Player and waits until it can be played. */
 export async function renderLoadedPlayer(songSeed: SongSeed = {}) {
   const services = await renderAppWithOpenSong(songSeed);
@@ -32,6 +37,10 @@ export async function closeSheet() {
 
 export function getSliderText(name: string): string {
   return screen.getByRole('slider', { name }).props['aria-valuetext'];
+}
+
+export function getLoopTexts() {
+  return [getSliderText('Loop start'), getSliderText('Loop end')];
 }
 
 /** Adjusts a slider as a screen reader does. A negative stepCount decrements. */

@@ -9,11 +9,16 @@ import { formatSpeed } from '../playerText';
 export function SpeedControl({ songId }: { songId: string }): ReactElement {
   const changeMix = useChangeMix(songId);
   const currentSpeed = useMixSelector(songId, mix => mix.speed);
+  const isTrainerOn = useMixSelector(songId, mix => mix.speedTrainerOn);
   const isLocked = useIsSpeedLocked();
   return (
     <Row $gap={12}>
-      <CompactText aria-hidden $variant="detail" $color="textSecondary">
-        Speed
+      <CompactText
+        aria-hidden
+        $variant="detail"
+        $color={isTrainerOn ? 'accent' : 'textSecondary'}
+      >
+        {isTrainerOn ? 'Trainer' : 'Speed'}
       </CompactText>
       <Fill>
         <Slider

@@ -15,28 +15,28 @@ interface TrainerProgressProps {
   currentSpeed: number | null;
 }
 
+function describePlan(trainer: SpeedTrainer): string {
+  const stepCount = listTrainerSpeeds(trainer).length - 1;
+  const totalCount = stepCount * trainer.repetitionCount;
+  const countText = totalCount === 1 ? '1 repeat' : `${totalCount} repeats`;
+  return `Reaches ${formatSpeed(trainer.targetSpeed)} after ${countText}`;
+}
+
 function describeProgress(
-  { trainer, currentSpeed }: TrainerProgressProps,
+  { targetSpeed, repetitionCount }: SpeedTrainer,
+  speed: number,
   repetition: number,
 ): string {
-  const target = formatSpeed(trainer.targetSpeed);
-  if (currentSpeed === null) {
-    const stepCount = listTrainerSpeeds(trainer).length - 1;
-    const totalCount = stepCount * trainer.repetitionCount;
-    return `Reaches ${target} after ${totalCount} ${
-      totalCount === 1 ? 'repeat' : 'repeats'
-    }`;
-  }
-  return currentSpeed >= trainer.targetSpeed
-    ? `Target reached: ${target}`
-    : `Repeat ${repetition} of ${trainer.repetitionCount} at ${formatSpeed(
-        currentSpeed,
-      )}`;
+  return speed >= targetSpeed
+    ? `Target reached, playing at ${formatSpeed(speed)}`
+    : `Repeat ${repetition} of ${repetitionCount} at ${formatSpeed(speed)}`;
 }
 
 /** One rising bar per speed, filled up to the current speed. */
-export function TrainerProgress(props: TrainerProgressProps): ReactElement {
-  const { trainer, currentSpeed } = props;
+export function TrainerProgress({
+  trainer,
+  currentSpeed,
+}: TrainerProgressProps): ReactElement {
   const repetition = usePlaybackState(state => state.trainerRepetition);
   const speeds = listTrainerSpeeds(trainer);
   const heightStep = (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) / (speeds.length - 1);
@@ -52,7 +52,9 @@ export function TrainerProgress(props: TrainerProgressProps): ReactElement {
         ))}
       </Bars>
       <NumericText $variant="bodyStrong">
-        {describeProgress(props, repetition)}
+        {currentSpeed === null
+          ? describePlan(trainer)
+          : describeProgress(trainer, currentSpeed, repetition)}
       </NumericText>
     </Column>
   );

@@ -12,7 +12,7 @@ export function MasterSheet({ song, onClose }: ToolSheetProps): ReactElement {
   return (
     <Sheet
       title="Master"
-      subtitle="The volume of all six stems together"
+      subtitle="The volume of the stems and the metronome"
       onClose={onClose}
     >
       <Slider

@@ -45,7 +45,7 @@ export function FaderLevel({
   return (
     <>
       <Animated.View style={[StyleSheet.absoluteFill, fillStyle]}>
-        <Tint $color={color ?? 'inactive'} />
+        {color ? <Tint $color={color} /> : <InactiveFill />}
       </Animated.View>
       {children}
       <Animated.View style={[StyleSheet.absoluteFill, thumbStyle]}>
@@ -59,6 +59,11 @@ const Tint = styled.View<{ $color: ColorName }>`
   flex: 1;
   opacity: ${({ theme }) => (theme.isDark ? 0.22 : 0.16)};
   background-color: ${({ theme, $color }) => theme.colors[$color]};
+`;
+
+const InactiveFill = styled.View`
+  flex: 1;
+  background-color: ${({ theme }) => theme.colors.surfaceRaised};
 `;
 
 const Thumb = styled.View<{ $color: ColorName }>`

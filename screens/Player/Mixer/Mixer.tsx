@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
+import { StyleSheet } from 'react-native';
 import { STEM_KINDS } from '../../../model/stem';
 import { useGetWaveformsQuery } from '../../../store/songFilesApi';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
+import { FadingScrollView } from './FadingScrollView';
 import { StemRow } from './StemRow';
 
 export function Mixer({ songId }: { songId: string }): ReactElement {
   const { data: waveforms } = useGetWaveformsQuery(songId);
   return (
-    <Rows>
+    <FadingScrollView contentContainerStyle={styles.rows}>
       {STEM_KINDS.map(kind => (
         <StemRow
           key={kind}
@@ -17,20 +18,15 @@ export function Mixer({ songId }: { songId: string }): ReactElement {
           peaks={waveforms?.stems[kind]}
         />
       ))}
-    </Rows>
+    </FadingScrollView>
   );
 }
 
-const Rows = styled.ScrollView.attrs({
-  alwaysBounceVertical: false,
-  persistentScrollbar: true,
-  contentContainerStyle: {
+const styles = StyleSheet.create({
+  rows: {
     flexGrow: 1,
     gap: 4,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingBottom: 8,
+    paddingVertical: 8,
   },
-})`
-  flex: 1;
-  margin-top: 8px;
-`;
+});

@@ -14,7 +14,7 @@ import type { Loop } from '../Loop/useLoop';
 import { EDGE_LABELS, EDGE_LETTERS, formatPreciseTime } from '../playerText';
 import { Marker } from './Marker';
 
-export const HANDLE_SIZE = 22;
+const HANDLE_SIZE = 22;
 const ACCESSIBILITY_STEP_MS = 1000;
 
 export interface LoopRegionProps {
@@ -80,7 +80,7 @@ export function LoopHandle({
 }
 
 const styles = StyleSheet.create({
-  anchor: { position: 'absolute', bottom: -HANDLE_SIZE / 2 + 3 },
+  anchor: { position: 'absolute', bottom: 0 },
 });
 
 const Circle = styled.View<{ $isOn: boolean }>`

@@ -16,7 +16,7 @@ import { Row } from '../../../theme/primitives';
 import { CompactText } from '../CompactText';
 import { useLoop } from '../Loop/useLoop';
 import { formatPreciseTime } from '../playerText';
-import { HANDLE_SIZE } from './LoopHandle';
+import { BeatTicks } from './BeatTicks';
 import { LoopRegion } from './LoopRegion';
 import { Marker } from './Marker';
 import { type PlotKind, PlotSwitch } from './PlotSwitch';
@@ -25,6 +25,10 @@ import { useTimelineGesture } from './useTimelineGesture';
 import { useViewport } from './useViewport';
 import { ViewportIndicator } from './ViewportIndicator';
 import { ZoomButtons } from './ZoomButtons';
+
+const TOP_PADDING = 8;
+/** Keeps a touch just below a loop handle from reaching the toolbar. */
+const BOTTOM_PADDING = 12;
 
 interface TimelineProps {
   song: Song;
@@ -45,7 +49,7 @@ export function Timeline({ song, height }: TimelineProps): ReactElement {
   const scale = { viewport, width };
   const gesture = useTimelineGesture({
     ...scale,
-    height,
+    height: TOP_PADDING + height + BOTTOM_PADDING,
     onViewportChange: setViewport,
     scrubber,
     loop,
@@ -82,8 +86,17 @@ export function Timeline({ song, height }: TimelineProps): ReactElement {
             {viewport.spanMs < durationMs && (
               <ViewportIndicator {...scale} durationMs={durationMs} />
             )}
+            <BeatTicks
+              {...scale}
+              beatTimesMs={loop.beatTimesMs}
+              downbeatTimesMs={loop.downbeatTimesMs}
+            />
             <PositionSlider durationMs={durationMs} />
-            <Marker {...scale} timeMs={displayedMs} color="textPrimary" />
+            <Marker
+              {...scale}
+              timeMs={displayedMs}
+              color={plotKind === 'waveform' ? 'textPrimary' : 'thumb'}
+            />
             {loop.range && (
               <LoopRegion
                 {...scale}
@@ -116,11 +129,10 @@ export function Timeline({ song, height }: TimelineProps): ReactElement {
 }
 
 const TouchArea = styled.View`
-  padding: 8px ${SCREEN_MARGIN}px ${HANDLE_SIZE / 2}px;
+  padding: ${TOP_PADDING}px ${SCREEN_MARGIN}px ${BOTTOM_PADDING}px;
 `;
 
 const Toolbar = styled(Row)`
-  margin-top: -4px;
   padding: 0 ${SCREEN_MARGIN}px;
 `;
 

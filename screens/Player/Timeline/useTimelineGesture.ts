@@ -19,8 +19,9 @@ import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../../theme/metrics';
 import type { Loop } from '../Loop/useLoop';
 
 interface TimelineGestureOptions {
-  /** Size of the plot. The gesture's view is wider by SCREEN_MARGIN on each side. */
+  /** Width of the plot. The gesture's view is wider by SCREEN_MARGIN on each side. */
   width: number;
+  /** Height of the gesture's view, at whose lower end the loop handles are. */
   height: number;
   viewport: Viewport;
   onViewportChange: (viewport: Viewport) => void;
@@ -95,7 +96,7 @@ export function useTimelineGesture({
       } else if (target === 'playhead') {
         scrubMs.set(getTimeMs(event.x));
       } else if (target && range) {
-        const deltaMs = (event.translationX / width) * viewport.spanMs;
+        const deltaMs = getTimeMs(event.x) - origin.get().timeMs;
         displayedRange.set(
           moveLoopEdge(range, target, range[target] + deltaMs, constraints),
         );
