@@ -5,9 +5,6 @@ from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from pathlib import Path
 
-import joblib
-import torch
-
 from sixstem.analysis.analyzer import Analyzer
 from sixstem.analysis.schemas import Analysis
 from sixstem.audio.decoding import decode_audio
@@ -15,6 +12,7 @@ from sixstem.audio.wav import WavFile
 from sixstem.background_step import BackgroundStep
 from sixstem.progress import ProgressCallback, Stage, scale_progress
 from sixstem.separation.network import Network, load_network
+from sixstem.separation.runtime import configure_process, get_thread_count, release_freed_memory
 from sixstem.separation.separator import Separator
 from sixstem.song_result import SongResult
 
@@ -35,10 +33,8 @@ class Pipeline:
         load_network: Callable[[Path], Network] = load_network,
         load_analyzer: Callable[[Path, int], Analyzer] = Analyzer,
     ) -> None:
-        # Unlike os.cpu_count, this respects the CPU affinity and the container's CPU quota.
-        thread_count = joblib.cpu_count()
-        # One segment per core is faster than dividing each operation among the cores.
-        torch.set_num_threads(1)
+        configure_process()
+        thread_count = get_thread_count()
         self._separator = Separator(load_network(model_directory), thread_count)
         self._analyzer = load_analyzer(model_directory, thread_count)
 
@@ -58,6 +54,7 @@ class Pipeline:
             analysis = self._process_mix(mix, result_directory, report_progress)
         finally:
             mix_path.unlink(missing_ok=True)
+            release_freed_memory()
         return SongResult(mix.sample_rate, mix.duration_ms, analysis)
 
     def _process_mix(

@@ -1,37 +1,39 @@
 """Mixture consistency: correction of estimated stems so that they sum to the mix."""
 
 import torch
+from torch import Tensor
 
 from sixstem.audio.samples import Samples
 
-_FFT_SIZE = 2048
+_FFT_SIZE = 8192
 _HOP_SIZE = _FFT_SIZE // 2
+_WINDOW = torch.hann_window(_FFT_SIZE).sqrt()
 _MAGNITUDE_FLOOR = 1e-12
 
 
-def distribute_residual(stems: Samples, mix: Samples) -> Samples:
-    """Add the part of mix that stems omit, in proportion to each stem's STFT magnitude.
+def distribute_residual(stems: Samples, mix: Samples) -> None:
+    """Add the part of mix that stems omit to stems, in proportion to their STFT magnitudes.
 
     stems is (stem, channel, frame) and mix is (channel, frame).
     """
-    stem_tensor = torch.from_numpy(stems)
-    residual = torch.from_numpy(mix) - stem_tensor.sum(dim=0)
-    magnitudes = _calculate_stft(stem_tensor).abs() + _MAGNITUDE_FLOOR
-    corrections = magnitudes / magnitudes.sum(dim=0) * _calculate_stft(residual)
-    return (stem_tensor + _invert_stft(corrections, mix.shape[-1])).numpy()
+    residual_spectra = _calculate_stft(mix - stems.sum(axis=0))
+    magnitudes = [_calculate_magnitudes(stem) + _MAGNITUDE_FLOOR for stem in stems]
+    residual_per_magnitude = residual_spectra / sum(magnitudes)
+    for stem, stem_magnitudes in zip(stems, magnitudes, strict=True):
+        stem += _invert_stft(residual_per_magnitude * stem_magnitudes, mix.shape[-1])
 
 
-def _calculate_stft(samples: torch.Tensor) -> torch.Tensor:
-    window = torch.hann_window(_FFT_SIZE)
-    spectra = torch.stft(
-        samples.flatten(end_dim=-2), _FFT_SIZE, _HOP_SIZE, window=window, return_complex=True
-    )
-    return spectra.reshape(*samples.shape[:-1], *spectra.shape[-2:])
+def _calculate_stft(samples: Samples) -> Tensor:
+    # Without padding, only the tail of one window covers the last frames, and the inverse
+    # transform amplifies the correction there to a click.
+    padded = torch.nn.functional.pad(torch.from_numpy(samples), (0, _HOP_SIZE))
+    return torch.stft(padded, _FFT_SIZE, _HOP_SIZE, window=_WINDOW, return_complex=True)
 
 
-def _invert_stft(spectra: torch.Tensor, frame_count: int) -> torch.Tensor:
-    window = torch.hann_window(_FFT_SIZE)
-    samples: torch.Tensor = torch.istft(
-        spectra.flatten(end_dim=-3), _FFT_SIZE, _HOP_SIZE, window=window, length=frame_count
-    )
-    return samples.reshape(*spectra.shape[:-2], frame_count)
+def _calculate_magnitudes(samples: Samples) -> Tensor:
+    # NumPy's complex absolute value is several times faster than PyTorch's.
+    return torch.from_numpy(abs(_calculate_stft(samples).numpy()))
+
+
+def _invert_stft(spectra: Tensor, frame_count: int) -> Samples:
+    return torch.istft(spectra, _FFT_SIZE, _HOP_SIZE, window=_WINDOW, length=frame_count).numpy()

@@ -7,7 +7,8 @@ import numpy as np
 
 from sixstem.audio.samples import Samples
 
-MIN_OVERLAP_RATIO = 0.1
+# The network's error is elevated only within about 25 ms of a segment's ends; this is 156 ms.
+MIN_OVERLAP_RATIO = 0.02
 
 
 def calculate_start_frames(song_frame_count: int, segment_frame_count: int) -> list[int]:

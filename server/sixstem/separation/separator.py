@@ -67,7 +67,8 @@ class Separator:
         frame_count = samples.shape[-1]
         segment = np.pad(samples, [(0, 0), (0, segment_frame_count - frame_count)])
         stems = self._estimate_stems(segment, mix.sample_rate)
-        return distribute_residual(stems, segment)[..., :frame_count]
+        distribute_residual(stems, segment)
+        return stems[..., :frame_count]
 
     def _estimate_stems(self, segment: Samples, sample_rate: int) -> Samples:
         # Demucs scales by the deviation of the mono mix, which is 0 when left equals minus right.
