@@ -1,7 +1,6 @@
 """Block-wise WAV input and output.
 
-Output goes through Python file objects, which report a full disk as OSError with errno ENOSPC.
-soundfile does not, so it is used only for input.
+soundfile is used only for input, since it does not report a full disk as OSError with errno ENOSPC.
 """
 
 import wave
@@ -37,7 +36,7 @@ class WavFile:
 
 def write_float_wav(path: Path, blocks: Iterable[Samples], sample_rate: int) -> WavFile:
     frame_count = 0
-    with path.open("wb") as file, av.open(file, "w", format="wav") as container:
+    with av.open(path.absolute(), "w", format="wav") as container:
         stream = container.add_stream("pcm_f32le", sample_rate, layout="stereo")
         for block in blocks:
             frame = av.AudioFrame.from_ndarray(block.T.ravel()[np.newaxis], "flt", "stereo")
