@@ -14,7 +14,7 @@ const PROBLEM_BANNERS = {
   offline: {
     icon: 'wifi-off',
     title: 'Connect to the internet to split songs',
-    message: 'You’re offline. We’ll carry on when you’re back.',
+    message: 'You’re offline. Songs wait until you’re back.',
   },
   unreachable: {
     icon: 'cloud-off-outline',

@@ -77,7 +77,7 @@ const FAILURE_TEXTS: Record<string, FailureText> = {
     message: 'Try again later, or tell whoever runs your server.',
   },
   model_unavailable: {
-    title: 'The server can’t split songs yet',
+    title: 'The server isn’t ready',
     message:
       'Its AI models aren’t installed. Tell whoever runs your server, then try again.',
   },

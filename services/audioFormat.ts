@@ -1,9 +1,10 @@
-import type { IFormat } from 'music-metadata';
+import { parseFromTokenizer } from 'music-metadata';
 import {
   AbstractRandomAccessTokenizer,
   EndOfStreamError,
   type INormalizedReadChunkOptions,
   type IRandomAccessFileInfo,
+  type ITokenizer,
   ReadAheadTokenizer,
 } from 'strtok3';
 import type { SourceFormat } from '../model/song';
@@ -49,20 +50,26 @@ class FileStoreTokenizer extends AbstractRandomAccessTokenizer {
   }
 }
 
-function convertFormat({
-  container,
-  hasAudio,
-  duration = 0,
-}: IFormat): AudioFormat | null {
+async function parseAudioFormat(
+  tokenizer: ITokenizer,
+): Promise<AudioFormat | null> {
+  const { format } = await parseFromTokenizer(tokenizer, {
+    duration: true,
+    skipCovers: true,
+    skipPostHeaders: true,
+  });
+  const { container, hasAudio, duration = 0 } = format;
   if (container === undefined) {
     return null;
   }
-  const match = CONTAINER_PATTERNS.find(([, pattern]) =>
-    pattern.test(container),
-  );
+  const sourceFormat =
+    CONTAINER_PATTERNS.find(([, pattern]) => pattern.test(container))?.[0] ??
+    null;
+  const durationSeconds =
+    sourceFormat === 'aiff' ? await readAiffDuration(tokenizer) : duration;
   return {
-    sourceFormat: match?.[0] ?? null,
-    durationMs: hasAudio ? Math.ceil(duration * 1000) : 0,
+    sourceFormat,
+    durationMs: hasAudio ? Math.ceil(durationSeconds * 1000) : 0,
   };
 }
 
@@ -77,19 +84,10 @@ export async function readAudioFormat(
   path: string,
   fileName: string,
 ): Promise<AudioFormat | null> {
-  // The parsers are large, and only an import needs them.
-  const { parseFromTokenizer } = await import('music-metadata');
   const size = (await files.getSizeBytes(path)) ?? 0;
   const tokenizer = new ReadAheadTokenizer(
     new FileStoreTokenizer(files, path, { size, path: fileName }),
     READ_AHEAD_OPTIONS,
   );
-  return parseFromTokenizer(tokenizer, {
-    duration: true,
-    skipCovers: true,
-    skipPostHeaders: true,
-  }).then(
-    ({ format }) => convertFormat(format),
-    () => null,
-  );
+  return parseAudioFormat(tokenizer).catch(() => null);
 }

@@ -19,7 +19,7 @@ import {
   pickSourceFile,
 } from '../../store/import/importCommands';
 import type { AcceptedSelection } from '../../store/import/importSelectionSlice';
-import { Screen, Text } from '../../theme/primitives';
+import { Screen } from '../../theme/primitives';
 import type { ScreenProps } from '../routes';
 import { ImportForm, type SaveStatus } from './ImportForm';
 
@@ -86,9 +86,6 @@ export function ImportScreen({
           {...describeFailure(selection.code)}
         >
           <Button label="Choose another file" onPress={changeFile} />
-          <Text $variant="detail" $color="textSecondary" $centered>
-            {selection.fileName}
-          </Text>
         </EmptyState>
       );
     }
@@ -111,7 +108,13 @@ export function ImportScreen({
     <Screen
       onLayout={event => setScreenHeight(event.nativeEvent.layout.height)}
     >
-      <Header title="Import" isModal />
+      <Header
+        title="Import"
+        subtitle={
+          selection?.status === 'rejected' ? selection.fileName : undefined
+        }
+        isModal
+      />
       {/* An iOS modal starts below the top of the window. */}
       <Content
         behavior="padding"

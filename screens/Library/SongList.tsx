@@ -63,6 +63,7 @@ export function SongList(): ReactElement {
       </Toolbar>
       <FlatList
         data={matchingSongs}
+        keyExtractor={song => song.id}
         renderItem={renderRow}
         windowSize={5}
         automaticallyAdjustKeyboardInsets

@@ -58,29 +58,29 @@ function SongRowView({
               </Tile>
               <Fill $gap={4}>
                 <Row $gap={8}>
-                  <FillText $variant="headline" numberOfLines={1}>
+                  <Title $variant="headline" numberOfLines={1}>
                     {song.title}
-                  </FillText>
-                  {!hasProgress && <Badge {...badge} />}
+                  </Title>
+                  <Badge {...badge} />
                 </Row>
-                <Row $gap={8}>
-                  <FillText
+                <Row $gap={12}>
+                  <Details
                     $variant="detail"
                     $color="textSecondary"
                     numberOfLines={1}
                   >
                     {details}
-                  </FillText>
-                  {hasProgress && <Badge {...badge} />}
+                  </Details>
+                  {hasProgress && (
+                    <Fill>
+                      <ProgressBar
+                        aria-label="Progress"
+                        color="warning"
+                        percent={song.progress}
+                      />
+                    </Fill>
+                  )}
                 </Row>
-                {hasProgress && (
-                  <ProgressBar
-                    aria-label="Progress"
-                    color="warning"
-                    height={3}
-                    percent={song.progress}
-                  />
-                )}
               </Fill>
             </Summary>
           )}
@@ -135,6 +135,10 @@ const Tile = styled.View`
   background-color: ${({ theme }) => theme.colors.surface};
 `;
 
-const FillText = styled(Text)`
+const Title = styled(Text)`
   flex: 1;
+`;
+
+const Details = styled(Text)`
+  flex-shrink: 1;
 `;

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
+import { Linking, SectionList, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { ActionRow } from '../../components/ActionRow';
+import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
@@ -56,9 +57,14 @@ export function LicencesScreen(): ReactElement {
           onClose={() => setNotice(null)}
         >
           {notice.url ? (
-            <Text selectable $variant="detail" $color="textSecondary">
-              {notice.url}
-            </Text>
+            <Button
+              variant="secondary"
+              isCompact
+              role="link"
+              icon="open-in-new"
+              label="Open website"
+              onPress={() => Linking.openURL(notice.url!)}
+            />
           ) : null}
           <Text selectable $variant="detail">
             {unwrapParagraphs(notice.text)}

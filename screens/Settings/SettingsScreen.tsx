@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { ActionRow } from '../../components/ActionRow';
+import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
-import { Icon } from '../../components/Icon';
 import { Logo } from '../../components/Logo';
 import {
   SegmentedControl,
@@ -20,6 +19,7 @@ import { settingsChanged } from '../../store/settingsSlice';
 import {
   Column,
   Divider,
+  Fill,
   Panel,
   Row,
   Screen,
@@ -102,21 +102,19 @@ export function SettingsScreen({
           />
         </RowsPanel>
         <StorageSection />
-        <RowsPanel>
-          <ActionRow
-            label="Licences"
-            description="The software and models behind Sixstem"
-            onPress={() => navigation.navigate('Licences')}
-          >
-            <Icon name="chevron-right" color="textSecondary" />
-          </ActionRow>
-        </RowsPanel>
-        <Version $gap={8}>
+        <AboutRow $gap={8}>
           <Logo size={18} />
-          <Text $variant="detail" $color="textSecondary">
-            Sixstem {appVersion}
-          </Text>
-        </Version>
+          <Fill>
+            <Text $variant="detail" $color="textSecondary">
+              Sixstem {appVersion}
+            </Text>
+          </Fill>
+          <Button
+            variant="text"
+            label="Licences"
+            onPress={() => navigation.navigate('Licences')}
+          />
+        </AboutRow>
       </ScrollContent>
     </Screen>
   );
@@ -126,7 +124,6 @@ const RowsPanel = styled(Panel)`
   padding: 10px 16px;
 `;
 
-const Version = styled(Row)`
-  justify-content: center;
-  padding-top: 8px;
+const AboutRow = styled(Row)`
+  padding: 0 16px;
 `;

@@ -55,7 +55,7 @@ export function pickSourceFile(
         startSelection();
       }
       const code = isDiskFullError(error) ? 'storage_full' : 'unreadable_file';
-      validation = { status: 'rejected', fileName: null, code };
+      validation = { status: 'rejected', code };
     }
 
     const isStillSelected = getState().importSelection?.path === path;

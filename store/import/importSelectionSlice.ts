@@ -12,7 +12,7 @@ export type RejectionCode =
 export type Validation =
   | { status: 'reading' }
   | { status: 'accepted'; fileName: string; source: SourceInfo }
-  | { status: 'rejected'; fileName: string | null; code: RejectionCode };
+  | { status: 'rejected'; fileName?: string; code: RejectionCode };
 
 /** path locates the app's copy of the picked file in the documents directory. */
 export type ImportSelection = Validation & { path: string };
