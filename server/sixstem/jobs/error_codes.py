@@ -19,5 +19,8 @@ def get_job_error_code(error: Exception) -> JobErrorCode:
             return JobErrorCode.MODEL_UNAVAILABLE
         case OSError(errno=errno.ENOSPC | errno.EDQUOT):
             return JobErrorCode.SERVER_STORAGE_FULL
+        case Exception(__context__=Exception() as original_error):
+            # An error during cleanup, such as closing a file on a full disk, hides the original.
+            return get_job_error_code(original_error)
         case _:
             return JobErrorCode.PROCESSING_FAILED

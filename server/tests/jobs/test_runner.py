@@ -65,6 +65,20 @@ def test_pipeline_error_fails_job_with_code(device, create_runner, error, expect
     assert (job["status"], job["error"]) == ("failed", expected_code)
 
 
+def test_error_during_cleanup_keeps_code_of_original_error(device, create_runner):
+    job_id = device.create_job()
+
+    def fail_to_write_and_close(_):
+        try:
+            raise OSError(errno.ENOSPC, "No space left on device")
+        finally:
+            raise RuntimeError("close failed")
+
+    create_runner(FakePipeline(fail_to_write_and_close)).run_next_job()
+
+    assert device.get_job(job_id)["error"] == "server_storage_full"
+
+
 def test_failed_job_leaves_no_files(device, create_runner, list_stored_paths):
     device.create_job()
 
