@@ -8,7 +8,8 @@ import {
 import type { AppThunk } from './hooks';
 import { PERSISTED_SLICES, type RootState } from './rootReducer';
 
-export const STATE_VERSION = 1;
+const STATE_VERSION = 1;
+const WRITE_INTERVAL_MS = 100;
 
 /** Each key is a version, and its function converts the state of the version before it. */
 const MIGRATIONS: MigrationManifest = {};
@@ -24,6 +25,8 @@ export function createPersistConfig(
     migrate: createMigrate(MIGRATIONS),
     // After its default timeout, redux-persist starts empty and overwrites the stored state.
     timeout: 0,
+    // A fader drag changes the state on every frame.
+    throttle: WRITE_INTERVAL_MS,
   };
 }
 
