@@ -1,11 +1,28 @@
 """Faster CPU evaluation of the HTDemucs layers, with the same weights and results."""
 
+from collections.abc import Callable
+
 import torch
-from demucs.demucs import DConv
 from demucs.htdemucs import HTDemucs
 from torch import Tensor, nn
 
 _CHUNK_ELEMENT_COUNT = 2**18
+
+
+class CpuHTDemucs(HTDemucs):
+    """Converts the output spectrograms to waveforms with less memory traffic."""
+
+    def _mask(self, z: Tensor, m: Tensor) -> Tensor:
+        # m is (batch, source, channel, frequency, time) in channels-last order. Transposing it
+        # within each frequency row first keeps both copies in the CPU cache.
+        rows = m.movedim(3, 1).contiguous().movedim(1, 3)
+        spectra: Tensor = super()._mask(z, rows)  # type: ignore[no-untyped-call]
+        return spectra
+
+    def _ispec(self, z: Tensor, length: int | None = None, scale: int = 0) -> Tensor:
+        # Inverting the STFT of all sources at once would be the memory peak of the network.
+        invert_stft: Callable[..., Tensor] = super()._ispec
+        return torch.stack([invert_stft(source, length, scale) for source in z.unbind(1)], dim=1)
 
 
 class _MatmulConv1d(nn.Module):
@@ -44,23 +61,19 @@ class _ChunkedBatch(nn.Module):
         self._module = module
 
     def forward(self, inputs: Tensor) -> Tensor:
-        for chunk in inputs.split(max(1, _CHUNK_ELEMENT_COUNT // inputs[0].numel())):
+        for chunk in torch.split(inputs, max(1, _CHUNK_ELEMENT_COUNT // inputs[0].numel())):
             chunk.copy_(self._module(chunk.contiguous()))
         return inputs
 
 
-def optimize_for_cpu(model: HTDemucs) -> None:
-    """Modify model in place, for inference only."""
-    model.to(memory_format=torch.channels_last)
+def optimize_layers(model: HTDemucs) -> None:
+    """Modify model in place, for inference only. Its weights must already be loaded."""
+    model.to(memory_format=torch.channels_last)  # type: ignore[call-overload]
     for layer in [*model.encoder, *model.decoder, *model.tencoder, *model.tdecoder]:
-        _replace_convolutions(layer.dconv)
+        dconv = layer.get_submodule("dconv")
+        for name, module in list(dconv.named_modules()):
+            if isinstance(module, nn.Conv1d):
+                dconv.set_submodule(name, _MatmulConv1d(module))
     # The spectral layers pass their frequency rows to dconv as a batch.
     for layer in [*model.encoder, *model.decoder]:
-        layer.dconv = _ChunkedBatch(layer.dconv)
-
-
-def _replace_convolutions(dconv: DConv) -> None:
-    for block in dconv.layers:
-        for index, module in enumerate(block):
-            if isinstance(module, nn.Conv1d):
-                block[index] = _MatmulConv1d(module)
+        layer.dconv = _ChunkedBatch(layer.get_submodule("dconv"))
