@@ -25,7 +25,8 @@ export function createSliderProps({
 }: SliderDescription): ViewProps {
   return {
     accessible: true,
-    role: 'slider',
+    // role: 'slider' does not set the trait that VoiceOver needs to adjust the view.
+    accessibilityRole: 'adjustable',
     'aria-label': label,
     'aria-disabled': disabled,
     // The native accessibility value holds integers only, so it is given as a percentage.

@@ -35,8 +35,12 @@ export async function closeSheet() {
   await pressControl('button', 'Dismiss');
 }
 
+export function getSlider(name: string) {
+  return screen.getByRole('adjustable', { name });
+}
+
 export function getSliderText(name: string): string {
-  return screen.getByRole('slider', { name }).props['aria-valuetext'];
+  return getSlider(name).props['aria-valuetext'];
 }
 
 export function getLoopTexts() {
@@ -47,7 +51,7 @@ export function getLoopTexts() {
 export function stepSlider(name: string, stepCount: number) {
   const actionName = stepCount > 0 ? 'increment' : 'decrement';
   for (let index = 0; index < Math.abs(stepCount); index++) {
-    fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', {
+    fireEvent(getSlider(name), 'accessibilityAction', {
       nativeEvent: { actionName },
     });
   }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import {
   closeSheet,
+  getSlider,
   getSliderText,
   NO_TEMPO_SONG,
   openTool,
@@ -55,7 +56,7 @@ describe('metronome sheet', () => {
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/couldn't load/);
     await closeSheet();
-    expect(screen.getByRole('slider', { name: 'Speed' })).toBeEnabled();
+    expect(getSlider('Speed')).toBeEnabled();
   });
 
   it('disables the switch for a song without a tempo', async () => {
