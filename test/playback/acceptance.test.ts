@@ -111,12 +111,14 @@ describe.each(PLATFORMS)('the Player on %s', platform => {
     const { players } = await playSong();
     const finishLoading = players.blockLoading('metronome');
     await toggleTool('Metronome');
-    expect(await screen.findByRole('slider', { name: 'Speed' })).toBeDisabled();
+    expect(
+      await screen.findByRole('adjustable', { name: 'Speed' }),
+    ).toBeDisabled();
 
     finishLoading();
     await advanceTime(200);
 
-    expect(screen.getByRole('slider', { name: 'Speed' })).toBeEnabled();
+    expect(screen.getByRole('adjustable', { name: 'Speed' })).toBeEnabled();
     expect(players.getAudibleTracks()).toContain('metronome');
   });
 
