@@ -8,6 +8,7 @@ import {
   ReadAheadTokenizer,
 } from 'strtok3';
 import type { SourceFormat } from '../model/song';
+import { readAiffDuration } from './aiffDuration';
 import type { FileStore } from './FileStore';
 
 /** Each read is a native call, so the parser's many small reads are served from larger ones. */
