@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Circle, Rect } from 'react-native-svg';
 import { layOutKeyboard } from '../../model/chords/keyboard';
 import type { PianoVoicing } from '../../model/chords/voicing';
 import type { DiagramColors } from './diagramColors';
@@ -9,7 +9,7 @@ const HEIGHT = 76;
 export const PIANO_ASPECT_RATIO = 2.34;
 
 const MARGIN = 1;
-/** Black keys are too narrow for a name, so their names stand above this line. */
+/** Black keys are too narrow for a name, so they get a dot and their name above this line. */
 const KEY_TOP = 14;
 const WHITE_KEY_HEIGHT = HEIGHT - KEY_TOP - MARGIN;
 const BLACK_KEY_SCALE = 0.62;
@@ -55,6 +55,17 @@ export function PianoDiagram({
           />
         );
       })}
+      {blackKeys
+        .filter(key => key.name !== null)
+        .map(key => (
+          <Circle
+            key={key.midiNumber}
+            cx={MARGIN + key.centre * keyWidth}
+            cy={KEY_TOP + WHITE_KEY_HEIGHT / 2}
+            r={0.15 * keyWidth}
+            fill={colors.onMark}
+          />
+        ))}
       {keys.map(
         ({ midiNumber, isBlack, centre, name }) =>
           name && (

@@ -26,7 +26,7 @@ export const NOTE_NAMES = 'C C# Db D D# Eb E F F# Gb G G# Ab A A# Bb B'.split(
   ' ',
 );
 
-export interface ChordDefinition {
+interface ChordDefinition {
   suffix: string;
   bassInterval?: string;
   /** Semitones above the root, stated here independently of the app and of tonal. */
@@ -38,7 +38,7 @@ const MAJOR = { suffix: '', essentialTones: [0, 4, 7] };
 const MINOR = { suffix: 'm', essentialTones: [0, 3, 7] };
 
 /** Every chord type that the server can return or a correction can give. */
-export const CHORD_DEFINITIONS: ChordDefinition[] = [
+const CHORD_DEFINITIONS: ChordDefinition[] = [
   ...['1P', '2M', '3M', '5P', '7m'].map(bassInterval => ({
     ...MAJOR,
     bassInterval,
@@ -67,13 +67,21 @@ export const CHORD_DEFINITIONS: ChordDefinition[] = [
   { suffix: 'add9', essentialTones: [0, 4, 2], optionalTones: [7] },
 ];
 
-export function createSymbol(
-  root: string,
-  { suffix, bassInterval = '1P' }: ChordDefinition,
-) {
-  const bass = Note.simplify(Note.transpose(root, bassInterval));
-  return root + suffix + (bass === root ? '' : `/${bass}`);
-}
+export const CHORD_TYPES = CHORD_DEFINITIONS.map(
+  ({ suffix, bassInterval = '1P', essentialTones, optionalTones = [] }) => {
+    const getBass = (root: string) =>
+      Note.simplify(Note.transpose(root, bassInterval));
+    const createSymbol = (root: string) =>
+      root + suffix + (bassInterval === '1P' ? '' : `/${getBass(root)}`);
+    return {
+      name: createSymbol('C'),
+      bassTone: Note.get(getBass('C')).chroma,
+      essentialTones,
+      optionalTones,
+      createSymbol,
+    };
+  },
+);
 
 export function createChordEvent(
   symbol: string,

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import type { ChordEvent } from '../../model/analysis';
 import type { FakeServices } from '../fakes/createFakeServices';
 import type { LibrarySeed, SongSeed } from '../fakes/seedLibrary';
@@ -37,7 +37,9 @@ export function getRowNames() {
 }
 
 /** Returns the spoken name of the highlighted chord, or null. */
-export function getHighlightedName() {
-  const row = screen.queryByLabelText(/^Now: .* at \d/);
+export function getHighlightedName(
+  timeline = screen.getByTestId('chord-timeline'),
+) {
+  const row = within(timeline).queryByLabelText(/^Now: .* at \d/);
   return row && /^Now: (.*?) at \d/.exec(row.props.accessibilityLabel)![1];
 }

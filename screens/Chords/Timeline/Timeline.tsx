@@ -38,6 +38,7 @@ export function Timeline({
   const expandedIndex = isSelecting ? -1 : currentIndex;
   const followProps = useFollowRow<ChartChord>(
     currentIndex >= 0 ? currentIndex : nextIndex,
+    chords.length,
     isFollowing && !isSelecting,
     () => onFollowingChange(false),
   );
@@ -49,7 +50,7 @@ export function Timeline({
         data={chords}
         keyExtractor={chord => String(chord.startMs)}
         getItemLayout={(_, index) => getRowLayout(index, expandedIndex)}
-        initialNumToRender={7}
+        maxToRenderPerBatch={2}
         windowSize={5}
         ListFooterComponent={FollowButtonClearance}
         renderItem={({ item, index }) => {

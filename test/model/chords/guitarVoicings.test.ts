@@ -6,11 +6,7 @@ import {
 } from '../../../model/chords/fingering';
 import { createGuitarVoicings } from '../../../model/chords/guitarVoicings';
 import type { GuitarShape } from '../../../model/chords/voicing';
-import {
-  CHORD_DEFINITIONS,
-  createSymbol,
-  NOTE_NAMES,
-} from '../../support/chordFixtures';
+import { CHORD_TYPES, NOTE_NAMES } from '../../support/chordFixtures';
 
 const OPEN_STRINGS = ['E2', 'A2', 'D3', 'G3', 'B3', 'E4'];
 
@@ -32,61 +28,57 @@ function getSoundingTones({ frets }: GuitarShape, root: string) {
     .map(pitch => (pitch - Note.get(root).chroma) % 12);
 }
 
-describe.each(
-  CHORD_DEFINITIONS.map(
-    definition => [createSymbol('C', definition), definition] as const,
-  ),
-)('guitar voicings of %s on every root', (_, definition) => {
-  const {
-    essentialTones,
-    optionalTones = [],
-    bassInterval = '1P',
-  } = definition;
-  const bassTone = Note.get(Note.transpose('C', bassInterval)).chroma;
-  const voicings = NOTE_NAMES.flatMap(root =>
-    getVoicings(createSymbol(root, definition)).map(voicing => ({
-      ...voicing,
-      root,
-      tones: getSoundingTones(voicing, root),
-    })),
-  );
+describe.each(CHORD_TYPES)(
+  'guitar voicings of $name on every root',
+  chordType => {
+    const { essentialTones, optionalTones, bassTone } = chordType;
+    const voicings = NOTE_NAMES.flatMap(root =>
+      getVoicings(chordType.createSymbol(root)).map(voicing => ({
+        ...voicing,
+        root,
+        tones: getSoundingTones(voicing, root),
+      })),
+    );
 
-  it('exist', () => {
-    expect([...new Set(voicings.map(({ root }) => root))]).toEqual(NOTE_NAMES);
-  });
+    it('exist', () => {
+      expect([...new Set(voicings.map(({ root }) => root))]).toEqual(
+        NOTE_NAMES,
+      );
+    });
 
-  it('sound no foreign note', () => {
-    const allowedTones = [bassTone, ...essentialTones, ...optionalTones];
+    it('sound no foreign note', () => {
+      const allowedTones = [bassTone, ...essentialTones, ...optionalTones];
 
-    expect(
-      voicings.filter(({ tones }) =>
-        tones.some(tone => !allowedTones.includes(tone)),
-      ),
-    ).toEqual([]);
-  });
-
-  it('sound every essential note', () => {
-    expect(
-      voicings.filter(({ tones }) =>
-        essentialTones.some(tone => !tones.includes(tone)),
-      ),
-    ).toEqual([]);
-  });
-
-  it('have the bass lowest', () => {
-    expect(voicings.filter(({ tones }) => tones[0] !== bassTone)).toEqual([]);
-  });
-
-  it('fit the four frets from baseFret', () => {
-    expect(
-      voicings.filter(({ frets, baseFret }) =>
-        frets.some(
-          fret => fret > 0 && (fret < baseFret || fret > baseFret + 3),
+      expect(
+        voicings.filter(({ tones }) =>
+          tones.some(tone => !allowedTones.includes(tone)),
         ),
-      ),
-    ).toEqual([]);
-  });
-});
+      ).toEqual([]);
+    });
+
+    it('sound every essential note', () => {
+      expect(
+        voicings.filter(({ tones }) =>
+          essentialTones.some(tone => !tones.includes(tone)),
+        ),
+      ).toEqual([]);
+    });
+
+    it('have the bass lowest', () => {
+      expect(voicings.filter(({ tones }) => tones[0] !== bassTone)).toEqual([]);
+    });
+
+    it('fit the four frets from baseFret', () => {
+      expect(
+        voicings.filter(({ frets, baseFret }) =>
+          frets.some(
+            fret => fret > 0 && (fret < baseFret || fret > baseFret + 3),
+          ),
+        ),
+      ).toEqual([]);
+    });
+  },
+);
 
 describe('createGuitarVoicings', () => {
   it.each([

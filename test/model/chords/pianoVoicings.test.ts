@@ -6,62 +6,56 @@ import {
   formatChordNotes,
   getChordMidiNumbers,
 } from '../../../model/chords/pianoVoicings';
-import {
-  CHORD_DEFINITIONS,
-  createSymbol,
-  NOTE_NAMES,
-} from '../../support/chordFixtures';
+import { CHORD_TYPES, NOTE_NAMES } from '../../support/chordFixtures';
 
 function getVoicingNotes(symbol: string) {
   return createPianoVoicings(parseChord(symbol)!).map(({ notes }) => notes);
 }
 
-describe.each(
-  CHORD_DEFINITIONS.map(
-    definition => [createSymbol('C', definition), definition] as const,
-  ),
-)('piano voicings of %s on every root', (_, definition) => {
-  const {
-    essentialTones,
-    optionalTones = [],
-    bassInterval = '1P',
-  } = definition;
-  const bassTone = Note.get(Note.transpose('C', bassInterval)).chroma;
-  const voicings = NOTE_NAMES.flatMap(root =>
-    getVoicingNotes(createSymbol(root, definition)).map((notes, index) => ({
-      notes,
-      index,
-      tones: notes.map(note => (Note.midi(note)! - Note.get(root).chroma) % 12),
-    })),
-  );
-
-  it('start with one that has the bass lowest', () => {
-    expect(
-      voicings.filter(({ index }) => index === 0).map(({ tones }) => tones[0]),
-    ).toEqual(NOTE_NAMES.map(() => bassTone));
-  });
-
-  it('sound the notes of the chord', () => {
-    const removeInessentialTones = (tones: number[]) =>
-      new Set(
-        tones.filter(
-          tone => tone !== bassTone && !optionalTones.includes(tone),
+describe.each(CHORD_TYPES)(
+  'piano voicings of $name on every root',
+  chordType => {
+    const { essentialTones, optionalTones, bassTone } = chordType;
+    const voicings = NOTE_NAMES.flatMap(root =>
+      getVoicingNotes(chordType.createSymbol(root)).map((notes, index) => ({
+        notes,
+        index,
+        tones: notes.map(
+          note => (Note.midi(note)! - Note.get(root).chroma) % 12,
         ),
-      );
-
-    expect(voicings.map(({ tones }) => removeInessentialTones(tones))).toEqual(
-      voicings.map(() => removeInessentialTones(essentialTones)),
+      })),
     );
-  });
 
-  it('light every note on the keyboard, in ascending order', () => {
-    expect(
-      voicings.map(({ notes }) =>
-        layOutKeyboard(notes).flatMap(key => key.name ?? []),
-      ),
-    ).toEqual(voicings.map(({ notes }) => notes.map(Note.pitchClass)));
-  });
-});
+    it('start with one that has the bass lowest', () => {
+      expect(
+        voicings
+          .filter(({ index }) => index === 0)
+          .map(({ tones }) => tones[0]),
+      ).toEqual(NOTE_NAMES.map(() => bassTone));
+    });
+
+    it('sound the notes of the chord', () => {
+      const removeInessentialTones = (tones: number[]) =>
+        new Set(
+          tones.filter(
+            tone => tone !== bassTone && !optionalTones.includes(tone),
+          ),
+        );
+
+      expect(
+        voicings.map(({ tones }) => removeInessentialTones(tones)),
+      ).toEqual(voicings.map(() => removeInessentialTones(essentialTones)));
+    });
+
+    it('light every note on the keyboard, in ascending order', () => {
+      expect(
+        voicings.map(({ notes }) =>
+          layOutKeyboard(notes).flatMap(key => key.name ?? []),
+        ),
+      ).toEqual(voicings.map(({ notes }) => notes.map(Note.pitchClass)));
+    });
+  },
+);
 
 describe('createPianoVoicings', () => {
   it('lists the inversions after root position', () => {

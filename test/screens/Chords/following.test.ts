@@ -8,7 +8,8 @@ import {
 import { useFollowRow } from '../../../screens/Chords/Timeline/useFollowRow';
 
 const VIEWPORT_HEIGHT = 600;
-const CONTENT_HEIGHT = 100 * ROW_STEP;
+const ROW_COUNT = 100;
+const CONTENT_HEIGHT = ROW_COUNT * ROW_STEP;
 
 function renderFollowedList() {
   const list = {
@@ -20,7 +21,12 @@ function renderFollowedList() {
   };
   const { result, rerender } = renderHook(
     ({ index, isFollowing }: { index: number; isFollowing: boolean }) =>
-      useFollowRow(index, isFollowing, () => (list.wasScrolledByUser = true)),
+      useFollowRow(
+        index,
+        ROW_COUNT,
+        isFollowing,
+        () => (list.wasScrolledByUser = true),
+      ),
     { initialProps: { index: 10, isFollowing: true } },
   );
   result.current.ref.current = list as unknown as FlatList;

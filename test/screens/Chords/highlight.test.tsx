@@ -16,7 +16,7 @@ import {
 const SYMBOLS = 'C G Am F';
 const NAMES = ['C major', 'G major', 'A minor', 'F major'];
 /** Not a multiple of 100 ms, to which the players' seeks are rounded. */
-const CHORD_DURATION_MS = 630;
+const CHORD_DURATION_MS = 430;
 const TIME_STEP_MS = 20;
 const MAX_LAG_MS = 100;
 const TIMEOUT_MS = 10_000;
@@ -26,6 +26,7 @@ async function startPlayback(mix: Partial<MixState>, symbols = SYMBOLS) {
   const chords = createChordEvents(symbols, CHORD_DURATION_MS);
   await renderChordsScreen(chords, { mix }, {}, services);
   await pressControl('Play');
+  const timeline = screen.getByTestId('chord-timeline');
 
   /**
    * Plays until the highlight has changed changeCount times. Returns the highlighted chords and
@@ -33,7 +34,7 @@ async function startPlayback(mix: Partial<MixState>, symbols = SYMBOLS) {
    * starts up to one seek chunk early while the target is already highlighted; that is not lag.
    */
   return async function recordHighlights(changeCount: number, targetMs = 0) {
-    const names = [getHighlightedName()];
+    const names = [getHighlightedName(timeline)];
     const deadlineMs = Date.now() + TIMEOUT_MS;
     let lagMs = 0;
     let maxLagMs = 0;
@@ -44,7 +45,7 @@ async function startPlayback(mix: Partial<MixState>, symbols = SYMBOLS) {
       await act(async () => jest.advanceTimersByTime(TIME_STEP_MS));
       const { positionMs, isPlaying } =
         services.audioPlayers.getPlayer('guitar');
-      const name = getHighlightedName();
+      const name = getHighlightedName(timeline);
       const isPreRoll =
         positionMs < targetMs && targetMs - positionMs < SEEK_CHUNK_MS;
       const heardMs = isPreRoll ? targetMs : positionMs;
@@ -108,7 +109,7 @@ it('acceptance check 9: switching to piano shows piano diagrams', async () => {
   await pressControl('Piano');
 
   expect(
-    screen.getByLabelText('A minor at 0:01. Piano keys: A, C, E'),
+    screen.getByLabelText('A minor at 0:00. Piano keys: A, C, E'),
   ).toBeOnTheScreen();
   expect(
     screen.getAllByTestId('piano-diagram', { includeHiddenElements: true })

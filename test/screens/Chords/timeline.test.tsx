@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createChordEvent } from '../../support/chordFixtures';
 import {
   getHighlightedName,
+  getRowNames,
   pressControl,
   renderChordsScreen,
 } from '../../support/chordsScreen';
@@ -31,6 +32,12 @@ describe('chord timeline', () => {
     });
 
     expect(getHighlightedName()).toBe('B flat minor seventh');
+  });
+
+  it('shows the earlier chords of a song that is too short to scroll', async () => {
+    await renderChordsScreen('C G Am', { mix: { positionMs: 5000 } });
+
+    expect(getRowNames()).toEqual(['C major', 'G major', 'A minor']);
   });
 
   it('highlights nothing in a gap between chords', async () => {
