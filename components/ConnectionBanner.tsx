@@ -13,8 +13,8 @@ const PROBLEM_BANNERS = {
   },
   offline: {
     icon: 'wifi-off',
-    title: 'Connect to the internet to split songs',
-    message: 'You’re offline. Songs wait until you’re back.',
+    title: 'You’re offline',
+    message: 'Connect to the internet to split songs',
   },
   unreachable: {
     icon: 'cloud-off-outline',

@@ -24,7 +24,6 @@ function listBundledDirectories(platform: string): string[] {
     'bundle',
     '--entry-file=index.js',
     '--dev=false',
-    '--minify=false',
     `--platform=${platform}`,
     `--bundle-output=${join(outputDirectory, 'bundle.js')}`,
     `--sourcemap-output=${sourceMapPath}`,

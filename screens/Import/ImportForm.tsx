@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { ConnectionBanner } from '../../components/ConnectionBanner';
+import {
+  ConnectionBanner,
+  useConnectionProblem,
+} from '../../components/ConnectionBanner';
 import { Section } from '../../components/Section';
 import { SongTitleField } from '../../components/SongTitleField';
 import { useAsyncValue, useMonitor } from '../../contexts/serviceHooks';
@@ -16,7 +19,7 @@ import {
 import { validateTitle } from '../../model/song';
 import type { AcceptedSelection } from '../../store/import/importSelectionSlice';
 import { SCREEN_MARGIN } from '../../theme/metrics';
-import { Column, ScrollContent } from '../../theme/primitives';
+import { Column, ScrollContent, Text } from '../../theme/primitives';
 import { FileCard } from './FileCard';
 import { StemGrid } from './StemGrid';
 
@@ -44,6 +47,7 @@ export function ImportForm({
   const freeBytes = useAsyncValue(getFreeBytes, useMonitor(foregroundMonitor));
   const missingBytes =
     calculateRequiredFreeBytes(source.durationMs) - (freeBytes ?? Infinity);
+  const isConnected = useConnectionProblem() === null;
   const isStorageLow = missingBytes > 0;
   const isSubmitted = saveStatus === 'saving' || saveStatus === 'saved';
   const stemsSize = formatBytes(estimateStemsBytes(source.durationMs));
@@ -92,7 +96,12 @@ export function ImportForm({
           </Section>
         </Column>
       </ScrollContent>
-      <Footer>
+      <Footer $gap={12}>
+        {!isConnected && (
+          <Text $variant="detail" $color="textSecondary" $centered>
+            This song will upload once you’re connected.
+          </Text>
+        )}
         <Button
           label="Split song"
           disabled={
@@ -105,6 +114,6 @@ export function ImportForm({
   );
 }
 
-const Footer = styled.View`
+const Footer = styled(Column)`
   padding: 8px ${SCREEN_MARGIN}px 12px;
 `;

@@ -25,7 +25,8 @@ interface SongRowProps {
   onOpenSheet: (request: SongSheetRequest) => void;
 }
 
-// Gesture Handler's Pressable, unlike React Native's, is cancelled by the swipe.
+// Gesture Handler's Pressable, unlike React Native's, is cancelled by the swipe. It does not
+// translate aria-* props for the phone.
 function SongRowView({
   songId,
   onOpen,
@@ -43,8 +44,8 @@ function SongRowView({
     <SwipeToDelete onDelete={() => onOpenSheet({ kind: 'delete', songId })}>
       <Container>
         <OpenButton
-          role="button"
-          aria-label={`${song.title}, ${badge.label}, ${details}`}
+          accessibilityRole="button"
+          accessibilityLabel={`${song.title}, ${badge.label}, ${details}`}
           onPress={() => onOpen(song)}
         >
           {({ pressed }) => (
@@ -86,8 +87,8 @@ function SongRowView({
           )}
         </OpenButton>
         <Pressable
-          role="button"
-          aria-label={`Options for ${song.title}`}
+          accessibilityRole="button"
+          accessibilityLabel={`Options for ${song.title}`}
           onPress={() => onOpenSheet({ kind: 'menu', songId })}
         >
           {({ pressed }) => (

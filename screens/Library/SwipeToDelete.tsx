@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import Swipeable, {
   type SwipeableMethods,
@@ -18,17 +19,18 @@ export function SwipeToDelete({
 }: SwipeToDeleteProps): ReactElement {
   function renderDeleteButton(swipeable: SwipeableMethods): ReactElement {
     return (
-      <DeleteButton
-        aria-hidden
-        testID="swipe-delete"
-        tabIndex={-1}
-        onPress={() => {
-          swipeable.close();
-          onDelete();
-        }}
-      >
-        <Icon name="trash-can-outline" size={26} color="background" />
-      </DeleteButton>
+      <View aria-hidden>
+        <DeleteButton
+          testID="swipe-delete"
+          tabIndex={-1}
+          onPress={() => {
+            swipeable.close();
+            onDelete();
+          }}
+        >
+          <Icon name="trash-can-outline" size={26} color="background" />
+        </DeleteButton>
+      </View>
     );
   }
 
@@ -45,6 +47,7 @@ export function SwipeToDelete({
 }
 
 const DeleteButton = styled(Pressable)`
+  flex: 1;
   align-items: center;
   justify-content: center;
   width: 80px;

@@ -57,7 +57,7 @@ export function ProgressRing({
       style={{ width: size, height: size }}
     >
       <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
-        <Circle {...circle} stroke={colors.surfaceRaised} />
+        <Circle {...circle} stroke={colors.border} />
         <AnimatedCircle
           {...circle}
           animatedProps={arcProps}

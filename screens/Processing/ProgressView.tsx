@@ -16,7 +16,6 @@ import { getSongPhase } from '../../model/songTransitions';
 import { useAppDispatch } from '../../store/hooks';
 import { cancelSong } from '../../store/songs/songCommands';
 import { watchLiveProgress } from '../../store/workflow/watchLiveProgress';
-import { SCREEN_MARGIN } from '../../theme/metrics';
 import {
   Column,
   NumericText,
@@ -87,8 +86,7 @@ export function ProgressView({ song }: { song: Song }): ReactElement {
           isWaiting={isWaiting}
           isCompact={isCompact}
         />
-      </ScrollContent>
-      <Footer $gap={12}>
+
         <Text $variant="detail" $color="textSecondary" $centered>
           {isOnServer
             ? 'You can leave this screen. We’ll keep going.'
@@ -99,7 +97,7 @@ export function ProgressView({ song }: { song: Song }): ReactElement {
           label="Cancel"
           onPress={() => setIsConfirmingCancel(true)}
         />
-      </Footer>
+      </ScrollContent>
       {isConfirmingCancel && (
         <ConfirmSheet
           title="Stop splitting this song?"
@@ -117,8 +115,4 @@ export function ProgressView({ song }: { song: Song }): ReactElement {
 const Summary = styled(Column)`
   flex-grow: 1;
   justify-content: center;
-`;
-
-const Footer = styled(Column)`
-  padding: 0 ${SCREEN_MARGIN}px 12px;
 `;

@@ -113,8 +113,11 @@ export function createHttpJobsApi(documentFiles: FileStore): JobsApi {
       const socket = new WebSocket(
         `${getJobUrl(context, jobId).replace(/^http/, 'ws')}/events`,
       );
+      // Android ignores close() on a socket that is still connecting.
       socket.onopen = () =>
-        socket.send(JSON.stringify({ deviceId: context.deviceId }));
+        context.signal.aborted
+          ? socket.close()
+          : socket.send(JSON.stringify({ deviceId: context.deviceId }));
       socket.onmessage = event => listener(JSON.parse(event.data));
       context.signal.addEventListener('abort', () => socket.close());
     },

@@ -58,8 +58,12 @@ export function createPhoneFileStore(rootDirectory: string): PhoneFileStore {
   }
 
   async function deletePath(path: string): Promise<void> {
-    if (await hasPath(path)) {
+    try {
       await fs.unlink(getAbsolutePath(path));
+    } catch (error) {
+      if (await hasPath(path)) {
+        throw error;
+      }
     }
   }
 

@@ -171,3 +171,20 @@ describe('HTTP JobsApi', () => {
     );
   });
 });
+
+describe('job subscription', () => {
+  it('sends the device ID as the first message, not in the URL', () => {
+    const socket = { send: jest.fn(), onopen() {} };
+    const createSocket = jest.fn(() => socket);
+    Object.assign(globalThis, { WebSocket: createSocket });
+    const serverUrl = 'https://stems.example.org';
+
+    api.subscribeToJob({ ...context, serverUrl }, 'job-1', () => {});
+    socket.onopen();
+
+    expect(createSocket).toHaveBeenCalledWith(
+      'wss://stems.example.org/jobs/job-1/events',
+    );
+    expect(socket.send).toHaveBeenCalledWith('{"deviceId":"device-1"}');
+  });
+});
