@@ -1,62 +1,45 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import { calculateBarLevels } from '../model/waveforms';
 import type { ColorName } from '../theme/themes';
 
 const BAR_WIDTH = 2;
-const BAR_STEP = 4;
-/** Bars are scaled to the loudest one, but near-silence is not amplified to full height. */
-const MIN_REFERENCE_LEVEL = 0.08;
+/** A bar of this length is drawn as a dot. */
+const MIN_BAR_LENGTH = 0.1;
 
 interface WaveformBarsProps {
-  peaks: Uint8Array;
+  /** The height of each bar, from 0 to 1. */
+  levels: number[];
   width: number;
   height: number;
   color: ColorName;
 }
 
-function createBarsPath(
-  peaks: Uint8Array,
-  width: number,
-  height: number,
-): string {
-  const levels = calculateBarLevels(peaks, Math.floor(width / BAR_STEP));
-  const referenceLevel = Math.max(MIN_REFERENCE_LEVEL, ...levels);
-  return levels
-    .map((level, index) => {
-      const x = ((index + 0.5) * width) / levels.length;
-      const length = Math.max(
-        (level / referenceLevel) * (height - BAR_WIDTH),
-        0.1,
-      );
-      return `M${x.toFixed(1)} ${((height - length) / 2).toFixed(
-        1,
-      )}v${length.toFixed(1)}`;
-    })
-    .join('');
-}
-
 function WaveformBarsView({
-  peaks,
+  levels,
   width,
   height,
   color,
 }: WaveformBarsProps): ReactElement {
   const { colors } = useTheme();
-  const path = useMemo(
-    () => createBarsPath(peaks, width, height),
-    [peaks, width, height],
-  );
+  const barPaths = levels.map((level, index) => {
+    const length = Math.max(level * (height - BAR_WIDTH), MIN_BAR_LENGTH);
+    const x = ((index + 0.5) * width) / levels.length;
+    const y = (height - length) / 2;
+    return `M${x.toFixed(1)} ${y.toFixed(1)}v${length.toFixed(1)}`;
+  });
   return (
-    <Svg aria-hidden width={width} height={height}>
-      <Path
-        d={path}
-        stroke={colors[color]}
-        strokeWidth={BAR_WIDTH}
-        strokeLinecap="round"
-      />
-    </Svg>
+    <View aria-hidden>
+      <Svg width={width} height={height}>
+        <Path
+          d={barPaths.join('')}
+          stroke={colors[color]}
+          strokeWidth={BAR_WIDTH}
+          strokeLinecap="round"
+        />
+      </Svg>
+    </View>
   );
 }
 

@@ -7,6 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { clampValue } from '../../model/clamp';
 import { convertTimeToRatio, type Viewport } from '../../model/viewport';
+import { useBarLevels } from '../useBarLevels';
 import { WaveformBars } from '../WaveformBars';
 import { useMixPeaks } from './useMixPeaks';
 
@@ -26,7 +27,8 @@ export function ProgressWaveform({
   width,
   height,
 }: ProgressWaveformProps): ReactElement {
-  const barProps = { peaks: useMixPeaks(songId, viewport), width, height };
+  const levels = useBarLevels(useMixPeaks(songId, viewport), width);
+  const barProps = { levels, width, height };
   const unplayedWidth = useDerivedValue(() => {
     const ratio = convertTimeToRatio(viewport, positionMs.get());
     return (1 - clampValue(ratio, 0, 1)) * width;

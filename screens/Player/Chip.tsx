@@ -5,7 +5,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { CONTROL_RADIUS } from '../../theme/metrics';
 import { Row } from '../../theme/primitives';
-import { CompactText } from './CompactText';
+import { DenseText } from './CompactText';
 
 type ChipTone = 'accent' | 'warning' | 'error';
 
@@ -47,13 +47,13 @@ export function Chip({
       <Row $gap={4}>
         {isBusy && <Spinner aria-hidden color={colors[color]} />}
         {icon && <Icon name={icon} size={16} color={color} />}
-        <CompactText $variant="label" $color={color}>
+        <DenseText $variant="label" $color={color}>
           {value}
-        </CompactText>
+        </DenseText>
       </Row>
-      <CompactText $variant="caption" $color="textSecondary">
+      <DenseText $variant="caption" $color="textSecondary">
         {label}
-      </CompactText>
+      </DenseText>
     </Container>
   );
 }

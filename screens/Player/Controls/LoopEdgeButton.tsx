@@ -46,6 +46,6 @@ export function LoopEdgeButton({
 const Container = styled(Touchable)`
   align-items: center;
   justify-content: center;
-  width: 64px;
+  min-width: 64px;
   min-height: ${MIN_TOUCH_SIZE}px;
 `;

@@ -1,22 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { STEM_KINDS } from '../../../model/stem';
-import { useGetWaveformsQuery } from '../../../store/songFilesApi';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
 import { FadingScrollView } from './FadingScrollView';
 import { StemRow } from './StemRow';
 
 export function Mixer({ songId }: { songId: string }): ReactElement {
-  const { data: waveforms } = useGetWaveformsQuery(songId);
   return (
     <FadingScrollView contentContainerStyle={styles.rows}>
       {STEM_KINDS.map(kind => (
-        <StemRow
-          key={kind}
-          songId={songId}
-          kind={kind}
-          peaks={waveforms?.stems[kind]}
-        />
+        <StemRow key={kind} songId={songId} kind={kind} />
       ))}
     </FadingScrollView>
   );

@@ -16,10 +16,9 @@ import { StemSwitch } from './StemSwitch';
 interface StemRowProps {
   songId: string;
   kind: StemKind;
-  peaks?: Uint8Array;
 }
 
-export function StemRow({ songId, kind, peaks }: StemRowProps): ReactElement {
+export function StemRow({ songId, kind }: StemRowProps): ReactElement {
   const dispatch = useAppDispatch();
   const stem = useMixSelector(songId, mix => ({
     volume: mix.stemVolumes[kind],
@@ -30,8 +29,8 @@ export function StemRow({ songId, kind, peaks }: StemRowProps): ReactElement {
   return (
     <Container>
       <Fader
+        songId={songId}
         kind={kind}
-        peaks={peaks}
         volume={stem.volume}
         isAudible={stem.isAudible}
         onChange={volume =>

@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { Icon } from '../../../components/Icon';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
 import { CONTROL_RADIUS } from '../../../theme/metrics';
-import { CompactText } from '../CompactText';
+import { DenseText } from '../CompactText';
 
 export interface PresetTileProps extends TouchableProps {
   icon: ReactNode;
@@ -29,9 +29,9 @@ export function PresetTile({
       {icon}
       <Title $variant={description ? 'bodyStrong' : 'label'}>{title}</Title>
       {description ? (
-        <CompactText $variant="caption" $color="textSecondary">
+        <DenseText $variant="caption" $color="textSecondary">
           {description}
-        </CompactText>
+        </DenseText>
       ) : null}
       {isSelected && (
         <CheckMark>
@@ -54,7 +54,7 @@ const Container = styled(Touchable)<{ $isSelected: boolean }>`
     theme.colors[$isSelected ? 'accentSurface' : 'surfaceRaised']};
 `;
 
-const Title = styled(CompactText)`
+const Title = styled(DenseText)`
   margin-top: 6px;
 `;
 

@@ -21,7 +21,7 @@ interface MarkerProps {
   children?: ReactNode;
 }
 
-/** A vertical line at timeMs, moved on the UI thread. children are centred on its lower end. */
+/** A vertical line at timeMs, moved on the UI thread. children are centred on it. */
 export function Marker({
   timeMs,
   viewport,

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Touchable } from '../../../components/Touchable';
 import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
-import { Row, Text } from '../../../theme/primitives';
+import { Row } from '../../../theme/primitives';
+import { DenseText } from '../CompactText';
 
 export type PlotKind = 'waveform' | 'spectrogram';
 
@@ -30,13 +31,12 @@ export function PlotSwitch({ value, onChange }: PlotSwitchProps): ReactElement {
           onPress={() => onChange(kind)}
         >
           <Pill $isSelected={kind === value}>
-            <Text
+            <DenseText
               $variant="captionStrong"
               $color={kind === value ? 'textPrimary' : 'textSecondary'}
-              maxFontSizeMultiplier={1.15}
             >
               {label}
-            </Text>
+            </DenseText>
           </Pill>
         </Target>
       ))}

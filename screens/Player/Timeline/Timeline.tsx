@@ -96,7 +96,9 @@ export function Timeline({ song, height }: TimelineProps): ReactElement {
               {...scale}
               timeMs={displayedMs}
               color={plotKind === 'waveform' ? 'textPrimary' : 'thumb'}
-            />
+            >
+              <PlayheadCap />
+            </Marker>
             {loop.range && (
               <LoopRegion
                 {...scale}
@@ -130,6 +132,14 @@ export function Timeline({ song, height }: TimelineProps): ReactElement {
 
 const TouchArea = styled.View`
   padding: ${TOP_PADDING}px ${SCREEN_MARGIN}px ${BOTTOM_PADDING}px;
+`;
+
+const PlayheadCap = styled.View`
+  top: -2px;
+  width: 7px;
+  height: 7px;
+  border-radius: 4px;
+  background-color: ${({ theme }) => theme.colors.textPrimary};
 `;
 
 const Toolbar = styled(Row)`
