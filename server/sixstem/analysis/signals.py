@@ -38,7 +38,7 @@ class MonoSignal:
             block, _ = soundfile.read(
                 path, len(destination), max(file_start, 0), dtype="float32", always_2d=True
             )
-            for channel in block.T:
-                destination[: len(channel)] += channel / block.shape[1]
+            channel_weights = np.full(block.shape[1], 1 / block.shape[1], dtype=np.float32)
+            destination[: len(block)] += block @ channel_weights
         samples: FloatArray = soxr.resample(total, self._file_sample_rate, SAMPLE_RATE)
         return samples[: stop - start]

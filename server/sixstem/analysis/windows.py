@@ -52,4 +52,5 @@ def _join_outputs(outputs: list[FloatArray], windows: list[range]) -> FloatArray
         weights = np.bartlett(len(window) + 2)[1:-1, np.newaxis]
         weighted_sum[window.start : window.stop] += weights * output
         weight_sum[window.start : window.stop] += weights
-    return weighted_sum / weight_sum
+    weighted_sum /= weight_sum
+    return weighted_sum

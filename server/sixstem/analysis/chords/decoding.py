@@ -20,8 +20,9 @@ _PROBABILITY_FLOOR = 0.01
 
 # Priors, as log probabilities per frame. The networks were trained with rare classes weighted up.
 _COMPLEX_CHORD_COST = 0.5
+_NO_CHORD_COST = 2
 # Decides where the audio is ambiguous, as for a power chord. A clearly played third outweighs it.
-_CHROMATIC_CHORD_COST = 1
+_CHROMATIC_CHORD_COST = 1.5
 # The key of the prior is estimated per section, since a song can modulate.
 _MAX_SECTION_MS = 60_000
 
@@ -34,6 +35,7 @@ def decode_chords(probabilities: FloatArray, spans: Sequence[Span]) -> list[Chor
     class_scores = np.add.reduceat(np.log(probabilities + _PROBABILITY_FLOOR), start_frames)
     scores = class_scores @ np.vstack([CHORD_CLASSES, NO_CHORD_CLASSES]).T
 
+    scores[:, _NO_CHORD_STATE] -= _NO_CHORD_COST * frame_counts
     chord_scores = scores[:, :_NO_CHORD_STATE]
     complexity_costs = [_COMPLEX_CHORD_COST * _is_complex(chord) for chord in CHORDS]
     chord_scores -= np.outer(frame_counts, complexity_costs)

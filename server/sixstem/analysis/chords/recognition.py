@@ -3,7 +3,6 @@
 from collections.abc import Mapping
 from pathlib import Path
 
-import numpy as np
 from scipy.ndimage import maximum_filter1d
 
 from sixstem.analysis.chords.boundaries import split_into_spans
@@ -21,13 +20,13 @@ _ACCOMPANIMENT_KINDS = (StemKind.BASS, StemKind.GUITAR, StemKind.PIANO, StemKind
 _EXCLUDED_KINDS = (StemKind.VOCALS, StemKind.DRUMS)
 
 _MIN_DURATION_MS = 500
-_WINDOW_FRAMES = 1000  # The length used in training.
-_OVERLAP_FRAMES = 40
+_WINDOW_FRAMES = 500
+_OVERLAP_FRAMES = 20
 
 # The networks normalize their input, so they find chords in dither and in what leaks from the
 # excluded stems. Accompaniment below either of these levels counts as silence.
 _SILENCE_LEVEL = 10 ** (-70 / 20)
-_LEAKAGE_RATIO = 10 ** (-30 / 20)
+_LEAKAGE_RATIO = 10 ** (-20 / 20)
 _LEVEL_HOLD_FRAMES = round(2 * FRAME_RATE)
 
 
@@ -43,16 +42,17 @@ def recognize_chords(
     duration_ms = int(accompaniment.duration_seconds * 1000)
     if duration_ms < _MIN_DURATION_MS:
         return []
-    tuning_semitones = estimate_tuning(accompaniment)
+    cqt = calculate_cqt(
+        accompaniment, HOP_LENGTH, estimate_tuning(accompaniment), runner.thread_count
+    )
 
     def predict_window(window: range) -> FloatArray:
-        cqt = calculate_cqt(accompaniment, window, HOP_LENGTH, tuning_semitones)
-        probabilities = network.predict_probabilities(cqt)
+        probabilities = network.predict_probabilities(cqt[window])
         min_levels = _SILENCE_LEVEL + _LEAKAGE_RATIO * _measure_levels(excluded_signal, window)
         probabilities[_measure_levels(accompaniment, window) < min_levels] = NO_CHORD_CLASSES
         return probabilities
 
-    windows = split_range(accompaniment.count_frames(HOP_LENGTH), _WINDOW_FRAMES, _OVERLAP_FRAMES)
+    windows = split_range(len(cqt), _WINDOW_FRAMES, _OVERLAP_FRAMES)
     probabilities = runner.map_windows(predict_window, windows)
     return decode_chords(probabilities, split_into_spans(rhythm, duration_ms))
 
