@@ -30,12 +30,14 @@ export const songFilesApi = createApi({
   keepUnusedDataFor: 0,
   endpoints: build => ({
     getAnalysis: build.query<SongAnalysis, string>({
-      query: songId => files => files.readText(getAnalysisPath(songId)),
-      transformResponse: (text: string) => JSON.parse(text),
+      query: songId => async files =>
+        JSON.parse(await files.readText(getAnalysisPath(songId))),
     }),
     getWaveforms: build.query<Waveforms, string>({
-      query: songId => files => files.readText(getWaveformsPath(songId)),
-      transformResponse: (text: string) => decodeWaveforms(JSON.parse(text)),
+      query: songId => async files =>
+        decodeWaveforms(
+          JSON.parse(await files.readText(getWaveformsPath(songId))),
+        ),
     }),
     getSpectrogramUri: build.query<string, string>({
       query: songId => files => files.getUri(getSpectrogramPath(songId)),
