@@ -58,7 +58,7 @@ export function createChart(
         ...corrected,
         symbol,
         soundingSymbol,
-        voicing: findPreferredVoicing(symbol, instrument, options.voicingIds),
+        voicing: findPreferredVoicing(symbol, instrument, options),
         detections: [detection],
         isCorrected,
       });

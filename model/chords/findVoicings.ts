@@ -6,8 +6,10 @@ import type { ChordOptions } from './options';
 import { createPianoVoicings } from './pianoVoicings';
 import { getVoicingId, type Voicing } from './voicing';
 
-/** Returns the voicings of symbol, easiest first. The same arguments give the same objects. */
-export const findVoicings = weakMapMemoize(
+/** The last fret of a classical guitar, the shortest common neck. */
+const LAST_FRET = 19;
+
+const getAllVoicings = weakMapMemoize(
   (symbol: string, instrument: ChordInstrument): Voicing[] => {
     const chord = parseChord(symbol);
     if (chord === null) {
@@ -19,13 +21,26 @@ export const findVoicings = weakMapMemoize(
   },
 );
 
+/** Returns the voicings of symbol that fit above the capo, easiest first. Each is always the same object. */
+export function findVoicings(
+  symbol: string,
+  instrument: ChordInstrument,
+  capoFret = 0,
+): Voicing[] {
+  return getAllVoicings(symbol, instrument).filter(
+    voicing =>
+      voicing.instrument === 'piano' ||
+      capoFret + Math.max(...voicing.frets) <= LAST_FRET,
+  );
+}
+
 /** Returns the voicing that the user chose, else the easiest, else null. */
 export function findPreferredVoicing(
   symbol: string,
   instrument: ChordInstrument,
-  voicingIds: ChordOptions['voicingIds'],
+  { voicingIds, capoFret }: ChordOptions,
 ): Voicing | null {
-  const voicings = findVoicings(symbol, instrument);
+  const voicings = findVoicings(symbol, instrument, capoFret);
   return (
     voicings.find(
       voicing => getVoicingId(voicing) === voicingIds[instrument][symbol],

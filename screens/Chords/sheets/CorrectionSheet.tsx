@@ -43,7 +43,7 @@ export function CorrectionSheet({
   const [draft, setDraft] = useState(parseChord(chord.symbol) ?? DEFAULT_DRAFT);
   const [isAppliedToAll, setIsAppliedToAll] = useState(false);
   const draftSymbol = formatChord(draft);
-  const voicing = findVoicings(draftSymbol, instrument)[0] ?? null;
+  const voicing = findVoicings(draftSymbol, instrument, capoFret)[0] ?? null;
   const occurrences = chords.filter(({ symbol }) => symbol === chord.symbol);
   const name = formatAccidentals(chord.symbol);
 

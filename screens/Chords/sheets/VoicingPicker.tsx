@@ -9,8 +9,11 @@ import { getFretRange } from '../../../model/chords/fingering';
 import { describeVoicing } from '../../../model/chords/speech';
 import { getVoicingId, type Voicing } from '../../../model/chords/voicing';
 import { formatAccidentals } from '../../../model/format';
-import { voicingChosen } from '../../../store/chordOptionsSlice';
-import { useAppDispatch } from '../../../store/hooks';
+import {
+  voicingChosen,
+  selectChordOptions,
+} from '../../../store/chordOptionsSlice';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { CONTROL_RADIUS } from '../../../theme/metrics';
 import { Row, Text } from '../../../theme/primitives';
 
@@ -40,6 +43,9 @@ export function VoicingPicker({
   selectedVoicing,
 }: VoicingPickerProps): ReactElement {
   const dispatch = useAppDispatch();
+  const capoFret = useAppSelector(
+    state => selectChordOptions(state, songId).capoFret,
+  );
   if (selectedVoicing === null) {
     return (
       <Text $color="textSecondary">
@@ -48,7 +54,7 @@ export function VoicingPicker({
     );
   }
   const { symbol, instrument } = selectedVoicing;
-  const voicings = findVoicings(symbol, instrument);
+  const voicings = findVoicings(symbol, instrument, capoFret);
   const hint = `Your choice is used for every ${formatAccidentals(
     symbol,
   )} in this song.`;

@@ -33,6 +33,20 @@ function getSymbols(symbols: string, options: Partial<ChordOptions>) {
     .join(' ');
 }
 
+describe('findVoicings', () => {
+  it('omits the positions that a high capo moves beyond the neck', () => {
+    const findHighestFret = (capoFret: number) =>
+      Math.max(
+        ...findVoicings('D', 'guitar', capoFret).flatMap(voicing =>
+          voicing.instrument === 'guitar' ? voicing.frets : [],
+        ),
+      );
+
+    expect(findHighestFret(0)).toBeGreaterThan(10);
+    expect(findHighestFret(9)).toBeLessThanOrEqual(10);
+  });
+});
+
 describe('createChart', () => {
   it('shows the shapes for the capo', () => {
     expect(getSymbols('Bb Gm7 F/A', { capoFret: 3 })).toBe('G Em7 D/F#');
