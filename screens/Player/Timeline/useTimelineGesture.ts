@@ -128,6 +128,7 @@ export function useTimelineGesture({
     },
   });
   const tapGesture = useTapGesture({
+    maxDistance: 12,
     onActivate: event => {
       scheduleOnRN(commitScrub, getTimeMs(event.x));
     },
