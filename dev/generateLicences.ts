@@ -24,6 +24,7 @@ function listBundledDirectories(platform: string): string[] {
     'bundle',
     '--entry-file=index.js',
     '--dev=false',
+    '--minify=false',
     `--platform=${platform}`,
     `--bundle-output=${join(outputDirectory, 'bundle.js')}`,
     `--sourcemap-output=${sourceMapPath}`,

@@ -19,7 +19,10 @@ export function cancelSong(songId: string): AppThunk<Promise<void>> {
     if (song !== undefined && isSongInProgress(song)) {
       dispatch(songEventOccurred(song, { type: 'cancelled' }));
       dispatch(requestJobDeletion(song.jobId));
-      await dispatch(deleteUnusedFiles(songId));
+      await Promise.all([
+        dispatch(flushState()),
+        dispatch(deleteUnusedFiles(songId)),
+      ]);
     }
   };
 }
@@ -33,7 +36,10 @@ export function restartSong(songId: string): AppThunk<Promise<void>> {
         songEventOccurred(song, { type: 'restarted', attemptId: createUuid() }),
       );
       dispatch(requestJobDeletion(song.jobId));
-      await cacheFiles.deletePath(getSongDirectory(songId));
+      await Promise.all([
+        dispatch(flushState()),
+        cacheFiles.deletePath(getSongDirectory(songId)),
+      ]);
     }
   };
 }

@@ -8,6 +8,7 @@ import {
 } from '../../services/JobsApi';
 import { reportDiagnostics } from '../diagnostics';
 import type { AppThunk } from '../hooks';
+import { flushState } from '../persistence';
 import { deleteUnusedFiles, requestJobDeletion } from '../songs/cleanup';
 import { selectSong, songEventOccurred } from '../songs/songsSlice';
 import { downloadResults } from './downloadResults';
@@ -97,6 +98,8 @@ export function runSongPhase(
         );
       }
     }
+    // A kill must not repeat a phase that has ended.
+    await dispatch(flushState());
     if (phase === 'download') {
       // Includes the files that arrived after Cancel or Delete.
       await dispatch(deleteUnusedFiles(songId));

@@ -30,15 +30,17 @@ export async function createServicesWithPendingSongs(
 
 /** Starts the store and the workflow, as the app does. Requires fake timers. */
 export async function startWorkflow(services: FakeServices) {
-  const store = await loadStore(services);
+  const stateStorage = { ...services.stateStorage };
+  const store = await loadStore({ ...services, stateStorage });
   const stopWorkflow = store.dispatch(startSongWorkflow(store.subscribe));
   await jest.advanceTimersByTimeAsync(0);
   return {
     store,
     getSong: (songId = 'song-1') => selectSong(store.getState(), songId)!,
-    /** Leaves only what the app has stored by itself. */
+    /** Kills the app a second from now, with no opportunity to store more. */
     async killApp() {
-      await jest.advanceTimersByTimeAsync(10);
+      await jest.advanceTimersByTimeAsync(1000);
+      stateStorage.setItem = jest.fn(() => new Promise(() => {}));
       stopWorkflow();
     },
   };

@@ -26,7 +26,7 @@ async function typeServerAddress(address: string) {
 }
 
 async function readStoredSettings() {
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
   return (await loadStore(services)).getState().settings;
 }
 
