@@ -19,7 +19,8 @@ from sixstem.analysis.schemas import Analysis
 from sixstem.analysis.signals import SAMPLE_RATE, MonoSignal
 from sixstem.analysis.spectrogram import render_empty_spectrogram, render_spectrogram
 from sixstem.analysis.waveforms import EMPTY_WAVEFORMS, calculate_waveforms
-from sixstem.analysis.windows import FractionCallback, WindowRunner, ignore_progress
+from sixstem.analysis.windows import WindowRunner, ignore_progress
+from sixstem.progress import FractionCallback
 from sixstem.result_files import get_spectrogram_path, get_stem_path, get_waveforms_path
 from sixstem.stems import StemKind
 

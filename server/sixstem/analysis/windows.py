@@ -9,8 +9,7 @@ from itertools import pairwise
 import numpy as np
 
 from sixstem.analysis.signals import FloatArray
-
-FractionCallback = Callable[[float], None]
+from sixstem.progress import FractionCallback
 
 
 def ignore_progress(fraction: float) -> None:

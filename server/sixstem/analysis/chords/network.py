@@ -8,6 +8,7 @@ import torch
 
 from sixstem.analysis.chords.vocabulary import CHORDS, Chord
 from sixstem.analysis.signals import SAMPLE_RATE, FloatArray
+from sixstem.analysis.windows import WindowRunner, split_range
 from sixstem.weights import ModelUnavailableError
 
 with warnings.catch_warnings():
@@ -21,8 +22,10 @@ with warnings.catch_warnings():
 HOP_LENGTH = 512
 FRAME_RATE = SAMPLE_RATE / HOP_LENGTH
 
-# The package has five networks. The last two add no accuracy once the decoder uses beats and key.
+# The package has five networks. Once the decoder uses beats and key, two more add only time.
 _NETWORK_COUNT = 3
+_WINDOW_FRAMES = 500
+_OVERLAP_FRAMES = 20
 
 # Class counts of the output heads: triad, bass, seventh, ninth, eleventh and thirteenth.
 # Class 0 of each head means "none".
@@ -52,8 +55,12 @@ class ChordNetwork:
     def __init__(self) -> None:
         self._networks = [_load_network(name) for name in MODEL_NAMES[:_NETWORK_COUNT]]
 
-    def predict_probabilities(self, cqt: FloatArray) -> FloatArray:
+    def predict_probabilities(self, cqt: FloatArray, runner: WindowRunner) -> FloatArray:
         """Map (frame, bin) magnitudes to the (frame, class) probabilities of all heads."""
+        windows = split_range(len(cqt), _WINDOW_FRAMES, _OVERLAP_FRAMES)
+        return runner.map_windows(lambda window: self._run_ensemble(cqt[window]), windows)
+
+    def _run_ensemble(self, cqt: FloatArray) -> FloatArray:
         batch = torch.from_numpy(cqt[np.newaxis])
         with torch.inference_mode():
             outputs = [

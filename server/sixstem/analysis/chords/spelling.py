@@ -3,7 +3,7 @@
 from statistics import fmean
 
 from sixstem.analysis.chords.key import Key, Mode
-from sixstem.analysis.chords.vocabulary import DEGREE_FIFTHS, ChordSegment
+from sixstem.analysis.chords.vocabulary import DEGREE_FIFTHS, ChordSegment, get_pitch_class
 from sixstem.analysis.schemas import ChordEvent
 
 # Gb to A#. Charts write B, E, F and C for the Cb, Fb, E# and B# beyond this range.
@@ -21,7 +21,7 @@ def create_chord_event(segment: ChordSegment, key: Key) -> ChordEvent:
     """Name the chord by the spelling whose notes are nearest to key on the line of fifths."""
     chord = segment.chord
     scale_center = _get_tonic_fifths(key) + _SCALE_CENTER_FIFTHS[key.mode]
-    triad_center = fmean(chord.quality.triad_fifths)
+    triad_center = fmean(DEGREE_FIFTHS[degree] for degree in chord.quality.triad_degrees)
     root_fifths = min(
         _list_spellings(chord.root_pitch_class, _PRINTABLE_FIFTHS),
         key=lambda fifths: abs(fifths + triad_center - scale_center),
@@ -43,7 +43,7 @@ def _get_tonic_fifths(key: Key) -> int:
 
 
 def _list_spellings(pitch_class: int, candidate_fifths: range) -> list[int]:
-    return [fifths for fifths in candidate_fifths if fifths * 7 % 12 == pitch_class]
+    return [fifths for fifths in candidate_fifths if get_pitch_class(fifths) == pitch_class]
 
 
 def _format_note(fifths: int) -> str:
