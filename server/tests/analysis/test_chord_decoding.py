@@ -75,10 +75,17 @@ def test_key_decides_only_ambiguous_third(major_probability, expected):
     assert segments[1].chord == parse_chord(expected)
 
 
-@pytest.mark.parametrize(("sounding_label", "expected"), [("C:aug", "C:aug"), ("A:min", "C:maj")])
-def test_sounding_notes_correct_quality_but_not_root(sounding_label, expected):
+@pytest.mark.parametrize(
+    ("predicted_label", "sounding_label", "expected"),
+    [
+        pytest.param("C:maj", "C:aug", "C:aug", id="quality changes"),
+        pytest.param("C:maj", "A:min", "C:maj", id="root is kept"),
+        pytest.param("C:min", "C:maj", "C:min", id="third is kept"),
+    ],
+)
+def test_sounding_notes_refine_predicted_chord(predicted_label, sounding_label, expected):
     segments = decode_frames(
-        create_frames(8, {"C:maj": 0.8, sounding_label: 0.2}),
+        create_frames(8, {predicted_label: 0.8, sounding_label: 0.2}),
         sounding_pitch_classes=parse_chord(sounding_label).pitch_classes,
     )
 

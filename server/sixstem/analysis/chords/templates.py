@@ -1,9 +1,12 @@
-"""Agreement between the sounding notes and the notes of each chord."""
+"""Agreement between the sounding notes and the notes of each chord.
+
+The networks find the root reliably, but simplify rare qualities such as aug and sus2 to maj.
+"""
 
 import librosa
 import numpy as np
 
-from sixstem.analysis.chords.vocabulary import CHORDS
+from sixstem.analysis.chords.vocabulary import CHORDS, MAJOR_TRIAD, MINOR_TRIAD, Chord
 from sixstem.analysis.constant_q import BINS_PER_OCTAVE
 from sixstem.analysis.signals import FloatArray
 
@@ -28,6 +31,16 @@ def score_templates(chroma: FloatArray) -> FloatArray:
     """Return the log probability per frame that each row of chroma adds to each of CHORDS."""
     correlations = _standardize_rows(chroma) @ _standardize_rows(_TEMPLATES).T
     return _LOG_PROBABILITY_PER_CORRELATION * np.maximum(correlations - _MIN_CORRELATION, 0)
+
+
+def is_refinement(candidate: Chord, chord: Chord) -> bool:
+    """Return whether a template may replace chord with candidate.
+
+    It cannot choose between major and minor: the overtones of any one note form a major triad.
+    """
+    triads = {candidate.quality.triad_degrees, chord.quality.triad_degrees}
+    has_same_root = candidate.root_pitch_class == chord.root_pitch_class
+    return has_same_root and triads != {MAJOR_TRIAD, MINOR_TRIAD}
 
 
 def _standardize_rows(rows: FloatArray) -> FloatArray:
