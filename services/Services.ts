@@ -1,4 +1,5 @@
 import type { Storage } from 'redux-persist';
+import type { Appearance } from '../model/settings';
 import type { AudioPlayer } from './AudioPlayer';
 import type { Encoder } from './Encoder';
 import type { FilePicker } from './FilePicker';
@@ -35,4 +36,6 @@ export interface Services {
   getFreeBytes(): Promise<number>;
   hideSplashScreen(): void;
   setScreenAwake(isAwake: boolean): void;
+  /** Applies appearance to what the system draws: its bars, the file picker and the share sheet. */
+  setSystemAppearance(appearance: Appearance): void;
 }

@@ -37,5 +37,6 @@ export function createPreviewServices(simulation: Simulation): Services {
       simulation.isStorageLow.getValue() ? LOW_FREE_BYTES : NORMAL_FREE_BYTES,
     hideSplashScreen: () => {},
     setScreenAwake: () => {},
+    setSystemAppearance: () => {},
   };
 }

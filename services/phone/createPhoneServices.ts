@@ -8,6 +8,7 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
+import { Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getFreeDiskStorage } from 'react-native-device-info';
 import Share from 'react-native-share';
@@ -44,5 +45,9 @@ export function createPhoneServices(): Services {
     hideSplashScreen: () => BootSplash.hide({ fade: true }),
     setScreenAwake: isAwake =>
       isAwake ? activateKeepAwake() : deactivateKeepAwake(),
+    setSystemAppearance: appearance =>
+      Appearance.setColorScheme(
+        appearance === 'system' ? 'unspecified' : appearance,
+      ),
   };
 }

@@ -25,6 +25,7 @@ export function createFakeServices() {
     freeBytes: 20e9,
     isScreenAwake: false,
     isSplashScreenVisible: true,
+    systemAppearance: 'system',
   };
   const buildInfo: BuildInfo = {
     appVersion: '1.0.0',
@@ -51,6 +52,9 @@ export function createFakeServices() {
     },
     setScreenAwake(isAwake: boolean) {
       device.isScreenAwake = isAwake;
+    },
+    setSystemAppearance(appearance: string) {
+      device.systemAppearance = appearance;
     },
   } satisfies Services;
   return { ...services, audioPlayers, device };
