@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import { PANEL_RADIUS } from '../theme/metrics';
 import { Fill, Row, Text } from '../theme/primitives';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 type BannerTone = 'accent' | 'warning' | 'error';
 
@@ -19,14 +20,9 @@ export function Banner({
   title,
   message,
 }: BannerProps): ReactElement {
+  useAnnouncement(message ? `${title}. ${message}` : title);
   return (
-    <Container
-      accessible
-      role="alert"
-      aria-live="polite"
-      $gap={12}
-      $tone={tone}
-    >
+    <Container accessible role="alert" $gap={12} $tone={tone}>
       <Icon name={icon} color={tone} />
       <Fill $gap={2}>
         <Text $variant="bodyStrong" $color={tone}>

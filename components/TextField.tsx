@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import type { TextInputProps } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import styled from 'styled-components/native';
 import { CONTROL_RADIUS } from '../theme/metrics';
-import { NumericText, Row, Text } from '../theme/primitives';
+import { NumericText, Row, Text, TextInput } from '../theme/primitives';
 import type { ColorName } from '../theme/themes';
-import { FONTS } from '../theme/typography';
 import { Section } from './Section';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -20,17 +20,14 @@ export function TextField({
   suffix,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? 'accent' : 'border';
+  useAnnouncement(error);
   return (
     <Section label={label}>
       <Outline $gap={8} $color={error ? 'error' : validBorderColor}>
         <Input
           aria-label={label}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.accent}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
@@ -42,7 +39,7 @@ export function TextField({
         ) : null}
       </Outline>
       {error ? (
-        <Text role="alert" aria-live="polite" $variant="detail" $color="error">
+        <Text role="alert" $variant="detail" $color="error">
           {error}
         </Text>
       ) : null}
@@ -57,12 +54,7 @@ const Outline = styled(Row)<{ $color: ColorName }>`
   background-color: ${({ theme }) => theme.colors.surface};
 `;
 
-const Input = styled.TextInput`
-  flex: 1;
-  min-width: 0;
+const Input = styled(TextInput)`
   min-height: 52px;
-  padding: 0;
-  font-family: ${FONTS.regular};
   font-size: 17px;
-  color: ${({ theme }) => theme.colors.textPrimary};
 `;

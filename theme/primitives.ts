@@ -1,8 +1,9 @@
+import { Platform } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { PANEL_RADIUS, SCREEN_MARGIN } from './metrics';
 import type { ColorName } from './themes';
-import { TEXT_VARIANTS, type TextVariant } from './typography';
+import { FONTS, TEXT_VARIANTS, type TextVariant } from './typography';
 
 interface TextProps {
   $variant?: TextVariant;
@@ -10,18 +11,41 @@ interface TextProps {
   $centered?: boolean;
 }
 
+/**
+ * With adjustsFontSizeToFit the line height is the font's own. iOS shrinks text to 4 points when
+ * a rounding error makes its frame lower than a fixed line height.
+ */
 export const Text = styled.Text<TextProps>`
   font-family: ${({ $variant = 'body' }) => TEXT_VARIANTS[$variant].font};
   font-size: ${({ $variant = 'body' }) => TEXT_VARIANTS[$variant].size}px;
-  line-height: ${({ $variant = 'body' }) =>
-    TEXT_VARIANTS[$variant].lineHeight}px;
   color: ${({ theme, $color = 'textPrimary' }) => theme.colors[$color]};
+  ${({ $variant = 'body', adjustsFontSizeToFit }) =>
+    !adjustsFontSizeToFit &&
+    `line-height: ${TEXT_VARIANTS[$variant].lineHeight}px;`}
   ${({ $centered }) => $centered && 'text-align: center;'}
 `;
 
 /** Text whose digits have equal widths, for times and values that change. */
 export const NumericText = styled(Text)`
   font-variant: tabular-nums;
+`;
+
+/** A text input that takes the remaining width of its row. */
+export const TextInput = styled.TextInput.attrs(
+  ({ theme: { colors, isDark } }) => ({
+    keyboardAppearance: isDark ? 'dark' : 'light',
+    placeholderTextColor: colors.textSecondary,
+    cursorColor: colors.accent,
+    selectionHandleColor: colors.accent,
+    // iOS makes the highlight translucent. Android draws it in selectionColor itself.
+    selectionColor: Platform.OS === 'android' ? colors.inactive : colors.accent,
+  }),
+)`
+  flex: 1;
+  min-width: 0;
+  padding: 0;
+  font-family: ${FONTS.regular};
+  color: ${({ theme }) => theme.colors.textPrimary};
 `;
 
 export const Screen = styled(SafeAreaView)`

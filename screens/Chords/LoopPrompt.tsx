@@ -1,7 +1,7 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { IconButton } from '../../components/IconButton';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { CONTROL_RADIUS } from '../../theme/metrics';
 import { Fill, Row, Text } from '../../theme/primitives';
 import { LoopBadge } from './LoopBadge';
@@ -16,9 +16,7 @@ export function LoopPrompt({
   onCancel,
 }: LoopPromptProps): ReactElement {
   const prompt = `Tap the loop's ${hasFirstChord ? 'last' : 'first'} chord`;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(prompt);
-  }, [prompt]);
+  useAnnouncement(prompt);
   return (
     <Container $gap={10}>
       <LoopBadge letter={hasFirstChord ? 'B' : 'A'} />

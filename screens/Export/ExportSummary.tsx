@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { ExportFormat } from '../../model/settings';
 import { NumericText, Row, Text } from '../../theme/primitives';
 import type { ColorName } from '../../theme/themes';
@@ -16,12 +17,13 @@ export function ExportSummary({
   text,
   color,
 }: ExportSummaryProps): ReactElement {
+  useAnnouncement(text);
   return (
     <Container $gap={4}>
       <Text $variant="detail" $color="textSecondary">
         {FORMAT_HINTS[format]}
       </Text>
-      <NumericText aria-live="polite" $variant="label" $color={color}>
+      <NumericText $variant="label" $color={color}>
         {text}
       </NumericText>
     </Container>
