@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import { CONTROL_RADIUS, MIN_TOUCH_SIZE } from '../theme/metrics';
 import { Text } from '../theme/primitives';
 import type { ColorName } from '../theme/themes';
+import { COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '../theme/typography';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -49,6 +50,7 @@ export function Button({
         $variant={isCompact ? 'bodyStrong' : 'headline'}
         $color={colors.content}
         $centered
+        maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
       >
         {label}
       </Label>

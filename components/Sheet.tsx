@@ -15,6 +15,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import styled from 'styled-components/native';
 import { SCREEN_MARGIN } from '../theme/metrics';
 import { Fill, Row, Text } from '../theme/primitives';
+import { COMPACT_FONT_SCALE } from '../theme/typography';
 
 const ENTRY_OFFSET = 120;
 const DISMISS_DISTANCE = 80;
@@ -92,17 +93,13 @@ export function Sheet({
                   <DragIndicator />
                   <Row $gap={12}>
                     <Fill>
-                      <Text role="heading" $variant="title" numberOfLines={2}>
+                      <HeaderText role="heading" $variant="title">
                         {title}
-                      </Text>
+                      </HeaderText>
                       {subtitle ? (
-                        <Text
-                          $variant="detail"
-                          $color="textSecondary"
-                          numberOfLines={2}
-                        >
+                        <HeaderText $variant="detail" $color="textSecondary">
                           {subtitle}
-                        </Text>
+                        </HeaderText>
                       ) : null}
                     </Fill>
                     {accessory}
@@ -145,6 +142,12 @@ const DragIndicator = styled.View`
   border-radius: 3px;
   background-color: ${({ theme }) => theme.colors.border};
 `;
+
+/** The header does not scroll, so it must leave room for the content above a keyboard. */
+const HeaderText = styled(Text).attrs({
+  numberOfLines: 2,
+  maxFontSizeMultiplier: COMPACT_FONT_SCALE,
+})``;
 
 const Content = styled.ScrollView.attrs({
   keyboardShouldPersistTaps: 'handled',

@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 import { CONTROL_RADIUS } from '../theme/metrics';
 import { NumericText, Row, Text, TextInput } from '../theme/primitives';
 import type { ColorName } from '../theme/themes';
+import { COMPACT_FONT_SCALE } from '../theme/typography';
 import { Section } from './Section';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -33,7 +34,11 @@ export function TextField({
           onBlur={() => setIsFocused(false)}
         />
         {suffix ? (
-          <NumericText $variant="detail" $color="textSecondary">
+          <NumericText
+            $variant="detail"
+            $color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {suffix}
           </NumericText>
         ) : null}

@@ -3,7 +3,12 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { PANEL_RADIUS, SCREEN_MARGIN } from './metrics';
 import type { ColorName } from './themes';
-import { FONTS, TEXT_VARIANTS, type TextVariant } from './typography';
+import {
+  FONTS,
+  MAX_FONT_SCALE,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from './typography';
 
 interface TextProps {
   $variant?: TextVariant;
@@ -15,7 +20,9 @@ interface TextProps {
  * With adjustsFontSizeToFit the line height is the font's own. iOS shrinks text to 4 points when
  * a rounding error makes its frame lower than a fixed line height.
  */
-export const Text = styled.Text<TextProps>`
+export const Text = styled.Text.attrs<TextProps>(
+  ({ maxFontSizeMultiplier = MAX_FONT_SCALE }) => ({ maxFontSizeMultiplier }),
+)`
   font-family: ${({ $variant = 'body' }) => TEXT_VARIANTS[$variant].font};
   font-size: ${({ $variant = 'body' }) => TEXT_VARIANTS[$variant].size}px;
   color: ${({ theme, $color = 'textPrimary' }) => theme.colors[$color]};
@@ -32,7 +39,8 @@ export const NumericText = styled(Text)`
 
 /** A text input that takes the remaining width of its row. */
 export const TextInput = styled.TextInput.attrs(
-  ({ theme: { colors, isDark } }) => ({
+  ({ theme: { colors, isDark }, maxFontSizeMultiplier = MAX_FONT_SCALE }) => ({
+    maxFontSizeMultiplier,
     keyboardAppearance: isDark ? 'dark' : 'light',
     placeholderTextColor: colors.textSecondary,
     cursorColor: colors.accent,

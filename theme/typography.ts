@@ -20,5 +20,7 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+/** Limit of the system text size. iOS goes beyond 3, where single words no longer fit a row. */
+export const MAX_FONT_SCALE = 2;
 /** Limit of the system text size for controls that share one row. */
 export const COMPACT_FONT_SCALE = 1.3;

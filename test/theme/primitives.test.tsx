@@ -24,6 +24,21 @@ describe('Text', () => {
 
     expect(getLineHeight('maj7')).toBeUndefined();
   });
+
+  it.each([
+    [undefined, 2],
+    [1.3, 1.3],
+  ])(
+    'with maxFontSizeMultiplier %s limits the font scale to %s',
+    (limit, expectedLimit) => {
+      render(<Text maxFontSizeMultiplier={limit}>maj7</Text>, options);
+
+      expect(screen.getByText('maj7')).toHaveProp(
+        'maxFontSizeMultiplier',
+        expectedLimit,
+      );
+    },
+  );
 });
 
 describe('TextInput', () => {
