@@ -97,7 +97,9 @@ export function Slider({
   );
 }
 
+// The style applies to the library's wrapper. As a row, it stretches Android's slider to its height.
 const Track = styled(CommunitySlider)`
+  flex-direction: row;
   height: ${MIN_TOUCH_SIZE}px;
 `;
 

@@ -27,16 +27,18 @@ export function Stepper({
         aria-label={`Decrease ${label.toLowerCase()}`}
         icon="minus"
         size={20}
+        accessibilityValue={{ text: valueText }}
         disabled={!canDecrease}
         onPress={() => onStep(-1)}
       />
-      <Value aria-live="polite" $variant="bodyStrong" $centered>
+      <Value $variant="bodyStrong" $centered>
         {valueText}
       </Value>
       <IconButton
         aria-label={`Increase ${label.toLowerCase()}`}
         icon="plus"
         size={20}
+        accessibilityValue={{ text: valueText }}
         disabled={!canIncrease}
         onPress={() => onStep(1)}
       />
