@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import styled, { useTheme } from 'styled-components/native';
+import styled from 'styled-components/native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { CONTROL_RADIUS, MIN_TOUCH_SIZE } from '../../theme/metrics';
-import { Row } from '../../theme/primitives';
-import { COMPACT_FONT_SCALE, FONTS } from '../../theme/typography';
+import { Row, TextInput } from '../../theme/primitives';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 
 interface SearchFieldProps {
   query: string;
@@ -15,7 +15,6 @@ export function SearchField({
   query,
   onChange,
 }: SearchFieldProps): ReactElement {
-  const { colors, isDark } = useTheme();
   return (
     <Container $gap={8}>
       <Icon name="magnify" size={20} color="textSecondary" />
@@ -25,10 +24,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
         value={query}
         onChangeText={onChange}
       />
@@ -52,12 +48,7 @@ const Container = styled(Row)`
   background-color: ${({ theme }) => theme.colors.surface};
 `;
 
-const Input = styled.TextInput`
-  flex: 1;
-  min-width: 0;
+const Input = styled(TextInput)`
   min-height: ${MIN_TOUCH_SIZE}px;
-  padding: 0;
-  font-family: ${FONTS.regular};
   font-size: 15px;
-  color: ${({ theme }) => theme.colors.textPrimary};
 `;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Icon } from '../../components/Icon';
 import { SONG_STAGES, type SongStage } from '../../model/song';
 import { Fill, Panel, Row, Text } from '../../theme/primitives';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 
 const STAGE_LABELS: Record<SongStage, string> = {
   upload: 'Upload',
@@ -54,7 +55,11 @@ export function StageList({
                 {STAGE_LABELS[stage]}
               </Text>
             </Fill>
-            <Text $variant="detail" $color="textSecondary">
+            <Text
+              $variant="detail"
+              $color="textSecondary"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {label}
             </Text>
           </Row>
