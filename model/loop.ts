@@ -1,7 +1,7 @@
 import { clampValue } from './clamp';
 import type { MixState, SavedLoop } from './mix';
 
-export const MIN_LOOP_DURATION_MS = 500;
+const MIN_LOOP_DURATION_MS = 500;
 export const MAX_LOOP_NAME_LENGTH = 40;
 const DEFAULT_BAR_COUNT = 4;
 const DEFAULT_LOOP_DURATION_MS = 10_000;

@@ -48,8 +48,8 @@ export type StemBalance = Pick<MixState, 'stemVolumes' | 'mutes' | 'solo'>;
 
 export const MAX_VOLUME = 100;
 export const MAX_METRONOME_VOLUME = 125;
-export const MIN_SPEED = 0.5;
-export const MAX_SPEED = 1.5;
+const MIN_SPEED = 0.5;
+const MAX_SPEED = 1.5;
 export const SPEED_STEP = 0.05;
 export const SKIP_MS = 5000;
 
