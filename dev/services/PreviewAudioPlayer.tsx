@@ -6,7 +6,11 @@ import {
 } from 'react';
 import type { OnLoadData } from 'react-native-video';
 import type { AudioPlayerProps } from '../../services/AudioPlayer';
-import { connectElement, startElement } from './audioMixer';
+import { AudioMixer } from './audioMixer';
+
+const songMixer = new AudioMixer();
+/** Separate, because the start of the stems would cut the count-in's last click. */
+const countInMixer = new AudioMixer();
 
 /** An audio element with the props, events and methods of the phone's player. */
 export function PreviewAudioPlayer({
@@ -22,6 +26,7 @@ export function PreviewAudioPlayer({
   onEnd,
   onPlaybackStateChanged,
 }: AudioPlayerProps): ReactElement {
+  const mixer = testID === 'countIn-player' ? countInMixer : songMixer;
   const audioRef = useRef<HTMLAudioElement>(null!);
   const gainRef = useRef<GainNode>(null!);
 
@@ -33,8 +38,8 @@ export function PreviewAudioPlayer({
   }));
   useLayoutEffect(() => {
     // An element can be connected only once, and hot reloading repeats effects.
-    gainRef.current ??= connectElement(audioRef.current);
-  }, []);
+    gainRef.current ??= mixer.connectElement(audioRef.current);
+  }, [mixer]);
   useLayoutEffect(() => {
     audioRef.current.playbackRate = rate;
     gainRef.current.gain.value = volume;
@@ -43,9 +48,9 @@ export function PreviewAudioPlayer({
     if (paused) {
       audioRef.current.pause();
     } else {
-      startElement(audioRef.current);
+      mixer.startElement(audioRef.current);
     }
-  }, [paused]);
+  }, [mixer, paused]);
 
   const reportState = (isPlaying: boolean): void =>
     onPlaybackStateChanged?.({ isPlaying, isSeeking: false });

@@ -1,36 +1,34 @@
 /** Time for the browser's media thread to start an element after play() has resolved. */
 const START_DELAY_MS = 10;
 
-let audioContext: AudioContext | undefined;
-let startingElementCount = 0;
+/** Plays audio elements through one output, which keeps them in sync. */
+export class AudioMixer {
+  private context: AudioContext | undefined;
+  private startingElementCount = 0;
 
-function getAudioContext(): AudioContext {
-  audioContext ??= new AudioContext({ latencyHint: 'playback' });
-  return audioContext;
-}
+  /**
+   * Returns the volume control of audio. Chromium would move an element whose own volume is 0
+   * to another clock.
+   */
+  connectElement(audio: HTMLAudioElement): GainNode {
+    this.context ??= new AudioContext({ latencyHint: 'playback' });
+    const gainNode = this.context.createGain();
+    this.context
+      .createMediaElementSource(audio)
+      .connect(gainNode)
+      .connect(this.context.destination);
+    return gainNode;
+  }
 
-/**
- * Routes audio to the output that all elements share, and returns its volume control. Chromium
- * would move an element whose own volume is 0 to another clock.
- */
-export function connectElement(audio: HTMLAudioElement): GainNode {
-  const context = getAudioContext();
-  const gainNode = context.createGain();
-  context
-    .createMediaElementSource(audio)
-    .connect(gainNode)
-    .connect(context.destination);
-  return gainNode;
-}
-
-/** Suspends the output meanwhile, so that the elements of one render start on the same sample. */
-export async function startElement(audio: HTMLAudioElement): Promise<void> {
-  startingElementCount++;
-  getAudioContext().suspend();
-  // play() rejects if pause() is called before the element has started.
-  await audio.play().catch(() => {});
-  await new Promise(resolve => setTimeout(resolve, START_DELAY_MS));
-  if (--startingElementCount === 0) {
-    await getAudioContext().resume();
+  /** Suspends the output meanwhile, so that the elements of one render start on the same sample. */
+  async startElement(audio: HTMLAudioElement): Promise<void> {
+    this.startingElementCount++;
+    this.context?.suspend();
+    // play() rejects if pause() is called before the element has started.
+    await audio.play().catch(() => {});
+    await new Promise(resolve => setTimeout(resolve, START_DELAY_MS));
+    if (--this.startingElementCount === 0) {
+      await this.context?.resume();
+    }
   }
 }
