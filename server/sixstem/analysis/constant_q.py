@@ -10,8 +10,8 @@ from sixstem.analysis.windows import WindowRunner, split_range
 BINS_PER_OCTAVE = 36
 BIN_COUNT = 7 * BINS_PER_OCTAVE
 
-# librosa rebuilds its filters on each call, which costs as much as 30 s of audio.
-_WINDOW_SAMPLES = 90 * SAMPLE_RATE
+# Long windows amortize the filters, which librosa rebuilds on each call.
+_WINDOW_SAMPLES = 45 * SAMPLE_RATE
 # Half of the FFT of the lowest octave, so that adjacent windows join without a discontinuity.
 _MARGIN_SAMPLES = 2**15
 

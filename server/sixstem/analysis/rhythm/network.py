@@ -23,7 +23,7 @@ _WINDOW_FRAMES = 750
 _OVERLAP_FRAMES = 50
 # Covers half of the 1,024-sample FFT, so that no retained frame contains reflected samples.
 _MARGIN_FRAMES = 2
-# About -80 dBFS on the log1p scale of the mel spectrogram.
+# On the log1p scale of the mel spectrogram, on which digital silence is 0.
 _SILENCE_LEVEL = 0.5
 _SILENCE_LOGIT = -10
 
@@ -51,6 +51,7 @@ class BeatNetwork:
 def _create_session(model_path: Path) -> onnxruntime.InferenceSession:
     options = onnxruntime.SessionOptions()
     options.intra_op_num_threads = 1
-    # A memory pattern reserves another block for each window length.
+    # An arena would hold on to its memory, which separation and the other steps can reuse.
+    options.enable_cpu_mem_arena = False
     options.enable_mem_pattern = False
     return onnxruntime.InferenceSession(model_path, options, providers=["CPUExecutionProvider"])
