@@ -2,7 +2,8 @@ const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   resolver: {
-    // The server's virtual environment and stored songs would slow down file watching.
-    blockList: [/[/\\]\.venv[/\\]/, /[/\\]\.data[/\\]/],
+    // Metro's file watcher crashes when a directory disappears while it is being scanned, as
+    // the temporary directories of the server, Vite and Playwright do.
+    blockList: /[/\\](\.data|\.venv|\.vite[^/\\]*|test-results)([/\\]|$)/,
   },
 });

@@ -22,6 +22,6 @@ const { result } = concurrently(
     { name: 'metro', command: 'npm run --silent start -- --no-interactive' },
     { name: 'preview', command: 'npm run --silent preview' },
   ],
-  { killOthersOn: ['failure', 'success'], prefixColors: 'auto' },
+  { prefixColors: 'auto' },
 );
 result.catch(() => process.exit(1));
