@@ -20,8 +20,7 @@ _MIX_FILE_NAME = "mix.wav"
 
 # Completed fraction of the job at the end of each step, from their typical durations on a CPU.
 _SEPARATION_END = 0.86
-_RHYTHM_END = 0.92
-_HARMONY_END = 0.99
+_CHORDS_END = 0.96
 
 
 class Pipeline:
@@ -60,32 +59,28 @@ class Pipeline:
     def _process_mix(
         self, mix: WavFile, result_directory: Path, report_progress: ProgressCallback
     ) -> Analysis:
-        rhythm = self._separate_and_detect_rhythm(mix, result_directory, report_progress)
-        report_harmony = scale_progress(report_progress, Stage.CHORDS, _RHYTHM_END, _HARMONY_END)
-        with ThreadPoolExecutor(thread_name_prefix="visualization") as executor:
-            futures = [
-                executor.submit(self._analyzer.write_spectrogram, mix.path, result_directory),
-                executor.submit(self._analyzer.write_waveforms, result_directory),
-            ]
-            analysis = self._analyzer.detect_harmony(result_directory, rhythm, report_harmony)
-            for future in futures:
-                future.result()
-        report_progress(Stage.TEMPO, 1)
-        return analysis
-
-    def _separate_and_detect_rhythm(
-        self, mix: WavFile, result_directory: Path, report_progress: ProgressCallback
-    ) -> Analysis:
-        """Write the stems, and track beats on the cores that the last segments leave idle."""
+        analyzer = self._analyzer
         report_separation = scale_progress(report_progress, Stage.SEPARATION, 0, _SEPARATION_END)
-        # Chord changes are aligned to the beats, so beat tracking counts towards their stage.
-        report_rhythm = scale_progress(report_progress, Stage.CHORDS, _SEPARATION_END, _RHYTHM_END)
+        report_chords = scale_progress(report_progress, Stage.CHORDS, _SEPARATION_END, _CHORDS_END)
+        report_tempo = scale_progress(report_progress, Stage.TEMPO, _CHORDS_END, 1)
 
         def on_segment(completed_count: int, segment_count: int) -> None:
             report_separation(completed_count / segment_count)
+            # Beat tracking starts on the cores that the last segments leave idle.
             if segment_count - completed_count < self._separator.thread_count:
                 rhythm_step.start()
 
-        with BackgroundStep(partial(self._analyzer.detect_rhythm, mix.path)) as rhythm_step:
+        with (
+            BackgroundStep(partial(analyzer.detect_rhythm, mix.path)) as rhythm_step,
+            ThreadPoolExecutor(thread_name_prefix="visualization") as executor,
+        ):
             self._separator.write_stems(mix, result_directory, on_segment)
-            return rhythm_step.wait_for_result(report_rhythm)
+            futures = [
+                executor.submit(analyzer.write_spectrogram, mix.path, result_directory),
+                executor.submit(analyzer.write_waveforms, result_directory),
+            ]
+            chord_frames = analyzer.predict_chords(result_directory, report_chords)
+            rhythm = rhythm_step.wait_for_result(report_tempo)
+            for future in futures:
+                future.result()
+        return analyzer.decode_harmony(chord_frames, rhythm)

@@ -2,6 +2,7 @@
 
 import logging
 from collections.abc import Callable
+from functools import partial
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import TypeVar
@@ -9,9 +10,11 @@ from typing import TypeVar
 import numpy as np
 import soundfile
 
+from sixstem.analysis.chords.boundaries import split_into_spans
+from sixstem.analysis.chords.decoding import decode_chords
 from sixstem.analysis.chords.key import estimate_key
 from sixstem.analysis.chords.network import ChordNetwork
-from sixstem.analysis.chords.recognition import recognize_chords
+from sixstem.analysis.chords.recognition import ChordFrames, predict_chord_frames
 from sixstem.analysis.chords.spelling import create_chord_event, format_key
 from sixstem.analysis.rhythm.beats import decode_rhythm
 from sixstem.analysis.rhythm.network import BeatNetwork
@@ -58,24 +61,29 @@ class Analyzer:
 
         return self._run_step("rhythm", detect, Analysis(), on_progress)
 
-    def detect_harmony(
-        self,
-        result_directory: Path,
-        rhythm: Analysis,
-        on_progress: FractionCallback = ignore_progress,
-    ) -> Analysis:
-        """Return rhythm with the chords and the key of the stems in result_directory added."""
+    def predict_chords(
+        self, result_directory: Path, on_progress: FractionCallback = ignore_progress
+    ) -> ChordFrames | None:
+        """Run the chord networks on the stems in result_directory, for decode_harmony."""
+        stem_paths = _get_stem_paths(result_directory)
+        predict = partial(predict_chord_frames, self._chord_network, stem_paths)
+        return self._run_step("chords", predict, None, on_progress)
 
-        def detect(runner: WindowRunner) -> Analysis:
-            stem_paths = _get_stem_paths(result_directory)
-            segments = recognize_chords(self._chord_network, stem_paths, rhythm, runner)
+    def decode_harmony(self, frames: ChordFrames | None, rhythm: Analysis) -> Analysis:
+        """Return rhythm with the key and the chords added. The chords change on its beats."""
+
+        def decode(_: WindowRunner) -> Analysis:
+            if frames is None:
+                return rhythm
+            spans = split_into_spans(rhythm, frames.duration_ms)
+            segments = decode_chords(frames.probabilities, frames.chroma, spans)
             if not segments:
                 return rhythm
             key = estimate_key(segments)
             chords = [create_chord_event(segment, key) for segment in segments]
             return rhythm.model_copy(update={"chords": chords, "key": format_key(key)})
 
-        return self._run_step("harmony", detect, rhythm, on_progress)
+        return self._run_step("harmony", decode, rhythm)
 
     def write_spectrogram(self, mix_path: Path, result_directory: Path) -> None:
         image = self._run_step(
@@ -122,7 +130,8 @@ class Analyzer:
             path = Path(directory) / "tone.wav"
             soundfile.write(path, np.sin(np.arange(2 * SAMPLE_RATE) / 8), SAMPLE_RATE)
             stem_paths = dict.fromkeys(StemKind, path)
-            recognize_chords(self._chord_network, stem_paths, Analysis(), WindowRunner())
+            frames = predict_chord_frames(self._chord_network, stem_paths, WindowRunner())
+        self.decode_harmony(frames, Analysis())
 
 
 def _get_stem_paths(result_directory: Path) -> dict[StemKind, Path]:

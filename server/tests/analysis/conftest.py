@@ -45,7 +45,7 @@ def analyze_stems(analyzer, write_mix, write_stems, tmp_path):
     def run_analysis(stems):
         write_stems(stems)
         rhythm = analyzer.detect_rhythm(write_mix(mix_stems(stems)))
-        return analyzer.detect_harmony(tmp_path, rhythm)
+        return analyzer.decode_harmony(analyzer.predict_chords(tmp_path), rhythm)
 
     return run_analysis
 

@@ -44,13 +44,13 @@ def test_rhythm_failure_is_logged_and_gives_no_tempo(analyzer, corrupt_path, cap
     assert pop_logged_failures(caplog) == ["rhythm"]
 
 
-def test_harmony_failure_is_logged_and_keeps_rhythm(analyzer, corrupt_path, caplog):
+def test_chord_prediction_failure_is_logged_and_keeps_rhythm(analyzer, corrupt_path, caplog):
     rhythm = Analysis(bpm=120, beat_offset_ms=0, beat_times_ms=[0, 500])
 
-    analysis = analyzer.detect_harmony(corrupt_path.parent, rhythm)
+    analysis = analyzer.decode_harmony(analyzer.predict_chords(corrupt_path.parent), rhythm)
 
     assert analysis == rhythm
-    assert pop_logged_failures(caplog) == ["harmony"]
+    assert pop_logged_failures(caplog) == ["chords"]
 
 
 def test_spectrogram_failure_is_logged_and_writes_png(analyzer, corrupt_path, tmp_path, caplog):

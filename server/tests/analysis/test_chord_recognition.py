@@ -89,7 +89,7 @@ def test_chords_start_on_their_bars(analyze_stems):
 def test_changes_are_within_100_ms_without_beats(analyzer, write_stems, tmp_path):
     write_stems(synthesize_progression(PROGRESSION))
 
-    analysis = analyzer.detect_harmony(tmp_path, Analysis())
+    analysis = analyzer.decode_harmony(analyzer.predict_chords(tmp_path), Analysis())
 
     start_times_ms = [chord.start_ms for chord in analysis.chords]
     assert start_times_ms == pytest.approx([500, 2500, 4500, 6500, 8500], abs=100)

@@ -15,9 +15,11 @@ class FakeAnalyzer:
         on_progress(1)
         return Analysis(bpm=120)
 
-    def detect_harmony(self, result_directory, rhythm, on_progress):
+    def predict_chords(self, result_directory, on_progress):
         assert_stems_exist(result_directory)
         on_progress(1)
+
+    def decode_harmony(self, frames, rhythm):
         return rhythm.model_copy(update={"key": "A minor"})
 
     def write_spectrogram(self, mix_path, result_directory):
