@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+} from 'react';
 import { FlatList, Keyboard, type ListRenderItem } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -29,9 +35,11 @@ export function SongList(): ReactElement {
   const [query, setQuery] = useState('');
   const [sheet, setSheet] = useState<SongSheetRequest | null>(null);
   const sortedSongs = useMemo(() => sortSongs(songs, order), [songs, order]);
+  // Mounting the rows of new matches must not delay the next keystroke.
+  const deferredQuery = useDeferredValue(query);
   const matchingSongs = useMemo(
-    () => searchSongs(sortedSongs, query),
-    [sortedSongs, query],
+    () => searchSongs(sortedSongs, deferredQuery),
+    [sortedSongs, deferredQuery],
   );
 
   const openSong = useCallback(
@@ -78,8 +86,8 @@ export function SongList(): ReactElement {
                 No songs found
               </Text>
               <Text $color="textSecondary" $centered>
-                No title matches “{query.trim()}”. Check the spelling, or try
-                fewer words.
+                No title matches “{deferredQuery.trim()}”. Check the spelling,
+                or try fewer words.
               </Text>
             </Column>
           </NoMatch>
