@@ -4,6 +4,7 @@ PostgreSQL holds the queue. A Celery message carries no job ID and only tells a 
 the oldest queued job, so a lost message costs one sweep interval and a duplicate does nothing.
 """
 
+import os
 from datetime import timedelta
 
 from celery import Celery
@@ -32,6 +33,8 @@ _CLEANUP_QUEUE = "cleanup"
 # Covers the download of the weights on a slow connection.
 _PROCESS_START_TIMEOUT_SECONDS = 3600
 _KILL_DELAY_SECONDS = 60
+# A job uses every core, so it yields to an API and a database on the same machine.
+_JOB_NICENESS = 10
 
 
 def create_worker_app(module_name: str, create_pipeline: PipelineFactory) -> Celery:
@@ -88,6 +91,7 @@ def _register_tasks(
     @worker_process_init.connect(weak=False)
     def initialize_process(**_: object) -> None:
         HeartbeatThread(send_worker_heartbeat, settings.heartbeat_interval_seconds).start()
+        os.nice(_JOB_NICENESS)
         loader.preload_pipeline()
 
     @app.task(name=PROCESS_NEXT_JOB_TASK)
